@@ -1,0 +1,16 @@
+import { Router } from 'express';
+import { requireSession } from '../middleware/authenticate.js';
+import { limitByUser } from '../middleware/rate-limit.js';
+import { streamData } from './responses.js';
+
+export function createExportRouter(services) {
+  const { exportService } = services;
+  const router = Router();
+  router.use(requireSession(services), limitByUser(services, 'accountRequestsByUser'));
+
+  router.get('/', async (_request, response) => {
+    await streamData(response, await exportService.exportAccount(response.locals.session.userId));
+  });
+
+  return router;
+}

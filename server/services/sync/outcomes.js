@@ -1,0 +1,6 @@
+export const APPLIED = { status: 'applied' };
+export const STALE = { status: 'stale' };
+
+export function createRejection(code, { field, message }) {
+  return { status: 'rejected', code, message, field };
+}
