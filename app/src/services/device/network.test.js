@@ -1,0 +1,31 @@
+import { addNetworkStateListener } from 'expo-network';
+
+import { network } from './network';
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+
+describe('subscribeToReconnect', () => {
+  it.each([
+    { situation: 'a connection', state: { isConnected: true }, expectedCallCount: 1 },
+    { situation: 'a lost connection', state: { isConnected: false }, expectedCallCount: 0 },
+    { situation: 'an undetermined state', state: { type: 'UNKNOWN' }, expectedCallCount: 0 },
+  ])('reports $expectedCallCount reconnects for $situation', ({ state, expectedCallCount }) => {
+    const listener = jest.fn();
+    network.subscribeToReconnect(listener);
+    const [nativeListener] = addNetworkStateListener.mock.lastCall;
+
+    nativeListener(state);
+
+    expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('removes the native listener on unsubscribe', () => {
+    const remove = jest.fn();
+    addNetworkStateListener.mockReturnValueOnce({ remove });
+    const unsubscribe = network.subscribeToReconnect(jest.fn());
+
+    unsubscribe();
+
+    expect(remove).toHaveBeenCalledTimes(1);
+  });
+});
