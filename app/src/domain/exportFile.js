@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import { API_SCHEMAS } from '../constants/limits';
+import { toCalendarDate } from './calendar';
+import { pickFields } from './collections';
+
+export const EXPORT_FORMAT_VERSION = API_SCHEMAS.ExportFile.properties.formatVersion.const;
+
+const USER_FIELDS = Object.keys(API_SCHEMAS.User.properties);
+const DELIVERY_FIELDS = Object.keys(API_SCHEMAS.Delivery.properties);
+const READING_FIELDS = Object.keys(API_SCHEMAS.Reading.properties);
+const LEDGER_ENTRY_FIELDS = Object.keys(API_SCHEMAS.LedgerEntry.properties);
+
+const CSV_COLUMNS = [
+  ...new Set(['recordType', 'name', ...DELIVERY_FIELDS, ...READING_FIELDS, ...LEDGER_ENTRY_FIELDS]),
+].filter((column) => column !== 'userId' && column !== 'deliveryName');
+
+// papaparse's default pattern misses a formula that contains a line break.
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+function getFileName(now, extension) {
+  return `tideover-${toCalendarDate(now)}.${extension}`;
+}
+
+/** Omits the readings whose delivery a sync has yet to bring. */
+function mapReadings({ deliveries, readings }, toRecord) {
+  const deliveriesById = new Map(deliveries.map((delivery) => [delivery.id, delivery]));
+  return readings
+    .filter(({ deliveryId }) => deliveriesById.has(deliveryId))
+    .map((reading) => toRecord(reading, deliveriesById.get(reading.deliveryId)));
+}
+
+/** The content has the shape of the API's ExportFile schema. */
+export function createJsonExport({ user, deliveries, readings, ledgerEntries, now }) {
+  // A row that has not synced yet has no userId.
+  const toOwnedRow = (row, fieldNames) => ({ ...pickFields(row, fieldNames), userId: user.id });
+  const content = JSON.stringify({
+    formatVersion: EXPORT_FORMAT_VERSION,
+    exportedAt: now.toISOString(),
+    user: pickFields(user, USER_FIELDS),
+    deliveries: deliveries.map((delivery) => toOwnedRow(delivery, DELIVERY_FIELDS)),
+    readings: mapReadings({ deliveries, readings }, (row) => pickFields(row, READING_FIELDS)),
+    ledgerEntries: ledgerEntries.map((entry) => toOwnedRow(entry, LEDGER_ENTRY_FIELDS)),
+  });
+  return { name: getFileName(now, 'json'), mimeType: 'application/json', content };
+}
+
+/** The content is one table, with a byte order mark so that spreadsheets read it as UTF-8. */
+export function createCsvExport({ deliveries, readings, ledgerEntries, now }) {
+  const data = [
+    ...deliveries.map((delivery) => ({ recordType: 'delivery', ...delivery })),
+    ...mapReadings({ deliveries, readings }, (reading, { name, unitLabel }) => ({
+      recordType: 'reading',
+      name,
+      unitLabel,
+      ...reading,
+    })),
+    ...ledgerEntries.map((entry) => ({
+      recordType: 'ledgerEntry',
+      name: entry.deliveryName,
+      ...entry,
+    })),
+  ];
+  const table = Papa.unparse({ fields: CSV_COLUMNS, data }, { escapeFormulae: FORMULA_PATTERN });
+  return {
+    name: getFileName(now, 'csv'),
+    mimeType: 'text/csv',
+    content: Papa.BYTE_ORDER_MARK + table,
+  };
+}

@@ -1,0 +1,109 @@
+import { daysInWeek } from 'date-fns/constants';
+import { formatCount } from '../utils/formatter';
+import { computeAdvice } from './advice';
+import { countDaysBetween } from './calendar';
+import { estimateRemaining } from './forecast';
+import { describeDayCount, describeShortfall, describeVerdict } from './verdictText';
+
+// Each function returns the `{ title, body }` of a notification that the user reads on `fireDate`.
+
+const MAX_DIGEST_ORDERS = 3;
+
+const STATUS_TITLES = {
+  early: 'next box is early',
+  ok: 'right on time',
+  tight: 'cutting it close',
+  short: 'running short',
+};
+
+function describeOrder({ delivery, processDate, fireDate, formatter }) {
+  const dayCount = countDaysBetween(fireDate, processDate);
+  if (dayCount === 0) return `${delivery.name} is ordered today.`;
+  if (dayCount === 1) return `${delivery.name} is ordered tomorrow.`;
+  const formatDay = dayCount < daysInWeek ? formatter.formatWeekday : formatter.formatWeekdayDate;
+  return `${delivery.name} is ordered on ${formatDay(processDate)}.`;
+}
+
+function describeShortage({ slackDays }) {
+  return `It runs out ${describeDayCount(-slackDays)} before arrival.`;
+}
+
+function describeRecommendation({ summary, fireDate, formatter }) {
+  const { delivery, forecast } = summary;
+  const { status, slackDays, bufferDays } = forecast;
+  if (status === 'early') return `Push it back by ${describeDayCount(slackDays - bufferDays)}.`;
+  if (status === 'ok') return 'There is nothing to change.';
+  if (status === 'tight') return 'It runs out on the day the box arrives.';
+  const advice = computeAdvice({ delivery, forecast, bufferDays, today: fireDate });
+  if (!advice.shortfallQuantity) return describeShortage(forecast);
+  return `${describeShortage(forecast)} ${describeShortfall({ delivery, advice }, formatter)}`;
+}
+
+export function describeReminderWithoutVerdict({ summary, processDate, fireDate, formatter }) {
+  const { delivery } = summary;
+  const order = describeOrder({ delivery, processDate, fireDate, formatter });
+  return {
+    title: `${delivery.name}: time to decide`,
+    body: `${order} Check whether you need this box.`,
+  };
+}
+
+export function describeReminder({ summary, fireDate, formatter }) {
+  const { delivery, status } = summary;
+  const processDate = delivery.nextProcessDate;
+  if (!status) return describeReminderWithoutVerdict({ summary, processDate, fireDate, formatter });
+  const order = describeOrder({ delivery, processDate, fireDate, formatter });
+  return {
+    title: `${delivery.name}: ${STATUS_TITLES[status]}`,
+    body: `${order} ${describeRecommendation({ summary, fireDate, formatter })}`,
+  };
+}
+
+export function describeShortageWarning({ summary, processDate, formatter }) {
+  const { delivery, forecast } = summary;
+  const advance = describeDayCount(forecast.bufferDays - forecast.slackDays);
+  const orderDate = formatter.formatWeekdayDate(processDate);
+  return {
+    title: `${delivery.name}: ${STATUS_TITLES.short}`,
+    body: `${describeShortage(forecast)} Bring the order date forward by ${advance}, to ${orderDate}.`,
+  };
+}
+
+export function describeReadingReminder({ summary, fireDate, formatter }) {
+  const { delivery, forecast } = summary;
+  const level = formatter.formatQuantity(estimateRemaining(forecast, fireDate), delivery.unitLabel);
+  return {
+    title: `${delivery.name}: how much is left?`,
+    body: `The estimate is ${level}. Record the level to keep it accurate.`,
+  };
+}
+
+export function describeResumeReminder({ summary, processDate, formatter }) {
+  const runOutDate = formatter.formatWeekdayDate(summary.forecast.runOutDate);
+  const orderDate = formatter.formatWeekdayDate(processDate);
+  return {
+    title: `${summary.delivery.name}: time to resume`,
+    body: `Your supply runs out on ${runOutDate}. Resume with the order date ${orderDate}.`,
+  };
+}
+
+function describeDigestOrder({ summary, processDate }, formatter) {
+  const { delivery, forecast, phase } = summary;
+  const order = `${delivery.name} on ${formatter.formatWeekdayDate(processDate)}`;
+  if (processDate !== delivery.nextProcessDate || !forecast) return `${order}.`;
+  if (phase === 'kept') return `${order}: keeping this box.`;
+  return `${order}: ${describeVerdict(forecast).toLowerCase()}.`;
+}
+
+/** `orders` is the week's `[{ summary, processDate }]`, soonest first. */
+export function describeDigest({ orders, formatter }) {
+  if (orders.length === 0) {
+    return { title: 'No orders this week', body: 'There is nothing to decide.' };
+  }
+  const sentences = orders
+    .slice(0, MAX_DIGEST_ORDERS)
+    .map((order) => describeDigestOrder(order, formatter));
+  const omittedCount = orders.length - sentences.length;
+  if (omittedCount > 0) sentences.push(`And ${omittedCount} more.`);
+  return { title: `${formatCount(orders.length, 'order')} this week`, body: sentences.join(' ') };
+}

@@ -1,0 +1,22 @@
+import { addCalendarDays, toCalendarDate, toLocalDateTime } from './calendar';
+
+export const NOTIFICATION_HOUR = 9;
+
+export function getReminderDate(delivery, leadDays) {
+  return addCalendarDays(delivery.nextProcessDate, -leadDays);
+}
+
+export function getPhase({ delivery, leadDays, now }) {
+  const today = toCalendarDate(now);
+  if (delivery.pausedAt != null) return 'paused';
+  if (today > delivery.nextArrivalDate) return 'overdue';
+  if (today > delivery.nextProcessDate) return 'inTransit';
+  if (delivery.keptProcessDate === delivery.nextProcessDate) return 'kept';
+  const reminderTime = toLocalDateTime(getReminderDate(delivery, leadDays), NOTIFICATION_HOUR);
+  return now < reminderTime ? 'upcoming' : 'decisionDue';
+}
+
+/** Tells whether the order is neither placed, kept nor paused in `phase`. */
+export function isUndecidedPhase(phase) {
+  return phase === 'upcoming' || phase === 'decisionDue';
+}

@@ -1,0 +1,100 @@
+import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { setDate } from 'date-fns/setDate';
+import { LIMITS } from '../constants/limits';
+import { addCalendarDays, countDaysBetween, toCalendarDate, toLocalDateTime } from './calendar';
+import { clampNumber } from './numbers';
+
+export const DAYS_PER_MONTH = 30.44;
+
+function getDayOfMonth(date) {
+  return toLocalDateTime(date).getDate();
+}
+
+/** Returns the days from the processing date to the arrival date. */
+export function countTransitDays(delivery) {
+  return countDaysBetween(delivery.nextProcessDate, delivery.nextArrivalDate);
+}
+
+function createSchedule(delivery, nextProcessDate) {
+  const nextArrivalDate = addCalendarDays(nextProcessDate, countTransitDays(delivery));
+  return { nextProcessDate, nextArrivalDate };
+}
+
+/** Returns the processing date `cycleCount` intervals after `nextProcessDate`. */
+function projectProcessDate(delivery, cycleCount) {
+  const { nextProcessDate, intervalDays, intervalMonths } = delivery;
+  if (intervalMonths == null) return addCalendarDays(nextProcessDate, cycleCount * intervalDays);
+  const anchorDay = delivery.anchorDay ?? getDayOfMonth(nextProcessDate);
+  const month = addMonths(toLocalDateTime(nextProcessDate), cycleCount * intervalMonths);
+  return toCalendarDate(setDate(month, Math.min(anchorDay, getDaysInMonth(month))));
+}
+
+/** Returns the first processing date after `date`, supposing that every order goes through. */
+export function findProcessDateAfter(delivery, date) {
+  const { nextProcessDate, intervalDays, intervalMonths } = delivery;
+  const longestCycleDays = intervalMonths == null ? intervalDays : intervalMonths * 31;
+  const elapsedDays = Math.max(0, countDaysBetween(nextProcessDate, date));
+  let cycleCount = Math.floor(elapsedDays / longestCycleDays);
+  let processDate = nextProcessDate;
+  while (processDate <= date) {
+    cycleCount += 1;
+    processDate = projectProcessDate(delivery, cycleCount);
+  }
+  return processDate;
+}
+
+/** Moves both dates on by one interval. */
+export function advanceSchedule(delivery) {
+  return createSchedule(delivery, projectProcessDate(delivery, 1));
+}
+
+/** Moves the processing date by as many days as the arrival date. */
+export function shiftSchedule(delivery, newArrivalDate) {
+  return createSchedule(delivery, addCalendarDays(newArrivalDate, -countTransitDays(delivery)));
+}
+
+/** Returns `delivery` on the given dates. A new processing date needs a new decision. */
+export function rescheduleDelivery(delivery, { nextProcessDate, nextArrivalDate }) {
+  if (nextProcessDate === delivery.nextProcessDate) return { ...delivery, nextArrivalDate };
+  const anchorDay = delivery.intervalMonths == null ? null : getDayOfMonth(nextProcessDate);
+  return { ...delivery, nextProcessDate, nextArrivalDate, anchorDay, keptProcessDate: null };
+}
+
+/** Returns `delivery` in its next cycle, with the same `anchorDay`. */
+export function advanceDelivery(delivery) {
+  return { ...delivery, ...advanceSchedule(delivery), keptProcessDate: null };
+}
+
+/** `unit` is 'days', 'weeks' or 'months'. */
+export function toIntervalFields({ count, unit, nextProcessDate }) {
+  if (unit === 'months') {
+    return {
+      intervalDays: Math.round(count * DAYS_PER_MONTH),
+      intervalMonths: count,
+      anchorDay: getDayOfMonth(nextProcessDate),
+    };
+  }
+  const intervalDays = unit === 'weeks' ? count * daysInWeek : count;
+  return { intervalDays, intervalMonths: null, anchorDay: null };
+}
+
+/** Returns the interval in the largest unit that expresses it exactly. */
+export function getInterval({ intervalDays, intervalMonths }) {
+  if (intervalMonths != null) return { count: intervalMonths, unit: 'months' };
+  if (intervalDays % daysInWeek === 0) return { count: intervalDays / daysInWeek, unit: 'weeks' };
+  return { count: intervalDays, unit: 'days' };
+}
+
+/** Returns the processing date whose box arrives `bufferDays` before the supply runs out. */
+export function getIdealProcessDate({ delivery, forecast, bufferDays }) {
+  return addCalendarDays(forecast.runOutDate, -bufferDays - countTransitDays(delivery));
+}
+
+/** Returns the dates nearest to the ideal ones, with processing from tomorrow to a year ahead. */
+export function suggestResumeDates({ delivery, forecast, bufferDays, today }) {
+  const idealDate = forecast ? getIdealProcessDate({ delivery, forecast, bufferDays }) : today;
+  const dayCount = clampNumber(countDaysBetween(today, idealDate), 1, LIMITS.maxDaysDeferred);
+  return createSchedule(delivery, addCalendarDays(today, dayCount));
+}

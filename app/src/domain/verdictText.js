@@ -1,0 +1,69 @@
+import { formatCount } from '../utils/formatter';
+import { getInterval } from './schedule';
+
+const DAYS_PER_YEAR = 365;
+
+const PHASE_LABELS = {
+  decisionDue: 'Decide now',
+  kept: 'Keeping this box',
+  inTransit: 'On its way',
+  overdue: 'Did it arrive?',
+  paused: 'Paused',
+};
+
+const SINGULAR_UNITS = { days: 'day', weeks: 'week', months: 'month' };
+
+export function describeDayCount(dayCount) {
+  return dayCount > DAYS_PER_YEAR ? 'more than a year' : formatCount(dayCount, 'day');
+}
+
+export function describeVerdict({ status, slackDays, bufferDays }) {
+  if (status === 'early') return `Push back by ${describeDayCount(slackDays - bufferDays)}`;
+  if (status === 'short') return `Runs out ${describeDayCount(-slackDays)} before arrival`;
+  return status === 'tight' ? 'Cutting it close' : 'Right on time';
+}
+
+export function describeSlack(slackDays) {
+  if (slackDays === 0) return 'No days to spare';
+  const text = `${describeDayCount(Math.abs(slackDays))} ${slackDays > 0 ? 'to spare' : 'short'}`;
+  return text[0].toUpperCase() + text.slice(1);
+}
+
+export function describeShortfall({ delivery, advice }, { formatQuantity }) {
+  return `Buy ${formatQuantity(advice.shortfallQuantity, delivery.unitLabel)} to cover the gap.`;
+}
+
+function describePause({ forecast, hasRunOut }, { formatWeekdayDate }) {
+  const runOutDate = formatWeekdayDate(forecast.runOutDate);
+  return [`Your supply ${hasRunOut ? 'ran' : 'runs'} out on ${runOutDate}.`];
+}
+
+function describeNewDates({ advice }, { formatWeekdayDate }) {
+  const { recommendedAdvanceDays, newProcessDate, newArrivalDate, canSkip } = advice;
+  return [
+    recommendedAdvanceDays && `Bring it forward by ${describeDayCount(recommendedAdvanceDays)}.`,
+    `Change the order date to ${formatWeekdayDate(newProcessDate)}.`,
+    `The box then arrives on ${formatWeekdayDate(newArrivalDate)}.`,
+    canSkip && 'You could skip this box instead.',
+  ].filter(Boolean);
+}
+
+/** Returns the sentences that follow the verdict; none when there is nothing to do. */
+export function describeAdvice(summary, formatter) {
+  const { forecast, status, phase, advice, isReadOnly } = summary;
+  if (!forecast) return isReadOnly ? [] : ['Record the level to see when it runs out.'];
+  if (phase === 'paused') return describePause(summary, formatter);
+  if (advice.shortfallQuantity) return [describeShortfall(summary, formatter)];
+  if (phase === 'kept' && status !== 'short') return [];
+  if (advice.newProcessDate) return describeNewDates(summary, formatter);
+  return phase === 'inTransit' && status === 'early' ? ['This box is already ordered.'] : [];
+}
+
+export function describePhase({ phase, decideByDate }, { formatWeekdayDate }) {
+  return PHASE_LABELS[phase] ?? `Decide by ${formatWeekdayDate(decideByDate)}`;
+}
+
+export function describeInterval(delivery) {
+  const { count, unit } = getInterval(delivery);
+  return count === 1 ? `every ${SINGULAR_UNITS[unit]}` : `every ${count} ${unit}`;
+}

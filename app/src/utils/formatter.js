@@ -1,0 +1,51 @@
+const MIN_TWO_DECIMAL_VALUE = 0.005;
+
+/** Returns '1 day' or '2 days'. */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns the display functions for a locale. A date in the year of `today` omits its year. */
+export function createFormatter({ languageTag, today }) {
+  // Constructing an Intl object costs far more than formatting with one.
+  const intlFormats = new Map();
+
+  function formatValue(IntlFormat, value, options) {
+    const key = JSON.stringify(options);
+    if (!intlFormats.has(key)) intlFormats.set(key, new IntlFormat(languageTag, options));
+    return intlFormats.get(key).format(value);
+  }
+
+  // A cached format keeps its time zone when the device's changes, so both sides use a fixed one.
+  function formatCalendarDate(date, options) {
+    const dateTime = new Date(`${date}T12:00:00Z`);
+    return formatValue(Intl.DateTimeFormat, dateTime, { ...options, timeZone: 'UTC' });
+  }
+
+  function getDayOptions(date) {
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return { month: 'short', day: 'numeric', ...(!isCurrentYear && { year: 'numeric' }) };
+  }
+
+  function formatNumber(value) {
+    const roundsToZero = value > 0 && value < MIN_TWO_DECIMAL_VALUE;
+    const options = roundsToZero ? { maximumSignificantDigits: 2 } : { maximumFractionDigits: 2 };
+    return formatValue(Intl.NumberFormat, value, options);
+  }
+
+  return {
+    formatDate: (date) => formatCalendarDate(date, getDayOptions(date)),
+    formatWeekdayDate: (date) =>
+      formatCalendarDate(date, { weekday: 'short', ...getDayOptions(date) }),
+    formatWeekday: (date) => formatCalendarDate(date, { weekday: 'long' }),
+    formatMonth: (month) => formatCalendarDate(`${month}-01`, { month: 'long', year: 'numeric' }),
+    formatTime: (instant) =>
+      formatValue(Intl.DateTimeFormat, new Date(instant), { hour: 'numeric', minute: '2-digit' }),
+    formatNumber,
+    formatPreciseNumber: (value) =>
+      formatValue(Intl.NumberFormat, value, { maximumSignificantDigits: 8 }),
+    formatQuantity: (value, unitLabel) => `${formatNumber(value)} ${unitLabel}`,
+    formatMoney: (amount, currency) =>
+      formatValue(Intl.NumberFormat, amount, { style: 'currency', currency }),
+  };
+}
