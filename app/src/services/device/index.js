@@ -15,10 +15,11 @@ import { tokenStore } from './tokenStore';
 
 /** The entry point adds `apiUrl`, `billing`, `DatePicker` and `SheetTextInput` to the result. */
 export function createDeviceServices() {
+  const clock = { now: () => new Date() };
   return {
     storage: AsyncStorage,
     tokenStore,
-    notifier: createNotifier(),
+    notifier: createNotifier({ clock }),
     files,
     backgroundTask,
     network,
@@ -29,6 +30,6 @@ export function createDeviceServices() {
     locale: getDeviceLocale(),
     appVersion: Constants.expoConfig.version,
     createId: randomUUID,
-    clock: { now: () => new Date() },
+    clock,
   };
 }

@@ -24,13 +24,14 @@ async function registerChannelAndCategory() {
   ]);
 }
 
-async function listPending() {
+async function listScheduledNotifications() {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.map(({ identifier, content }) => ({
     id: identifier,
     fireAt: new Date(content.data.fireAt),
     title: content.title,
     body: content.body,
+    deliveryId: content.data.deliveryId ?? null,
   }));
 }
 
@@ -56,8 +57,10 @@ function subscribeToResponses(listener) {
 }
 
 /** Creates the Notifier on local notifications. Scheduling an `id` again replaces it. */
-export function createNotifier() {
+export function createNotifier({ clock }) {
   let isRegistered = false;
+  // A force stop on Android clears the alarms, but not the native module's list of them.
+  let shouldRestoreAlarms = Platform.OS === 'android';
 
   async function ensureRegistration() {
     if (isRegistered) return;
@@ -65,24 +68,43 @@ export function createNotifier() {
     isRegistered = true;
   }
 
+  async function scheduleNotification(id, fireAt, title, body, deliveryId) {
+    await ensureRegistration();
+    // iOS reports a date trigger back as a relative interval, so `data` carries the instant.
+    const content = { title, body, data: { fireAt: fireAt.toISOString() } };
+    if (deliveryId) {
+      content.data.deliveryId = deliveryId;
+      content.categoryIdentifier = DELIVERY_CATEGORY_ID;
+    }
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content,
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: fireAt,
+        channelId: CHANNEL_ID,
+      },
+    });
+  }
+
+  async function restoreAlarms(notifications) {
+    for (const { id, fireAt, title, body, deliveryId } of notifications) {
+      if (fireAt > clock.now()) await scheduleNotification(id, fireAt, title, body, deliveryId);
+    }
+    shouldRestoreAlarms = false;
+  }
+
   return {
-    async schedule(id, fireAt, title, body, deliveryId) {
-      await ensureRegistration();
-      // iOS reports a date trigger back as a relative interval, so `data` carries the instant.
-      const content = { title, body, data: { fireAt: fireAt.toISOString() } };
-      if (deliveryId) {
-        content.data.deliveryId = deliveryId;
-        content.categoryIdentifier = DELIVERY_CATEGORY_ID;
-      }
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content,
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: fireAt,
-          channelId: CHANNEL_ID,
-        },
-      });
+    schedule: scheduleNotification,
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    permission: getNotificationPermission,
+    subscribeToResponses,
+
+    async listPending() {
+      const notifications = await listScheduledNotifications();
+      if (shouldRestoreAlarms) await restoreAlarms(notifications);
+      return notifications;
     },
 
     async requestPermission() {
@@ -90,11 +112,5 @@ export function createNotifier() {
       await ensureRegistration();
       return requestNotificationPermission();
     },
-
-    permission: getNotificationPermission,
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
-    listPending,
-    subscribeToResponses,
   };
 }

@@ -20,6 +20,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
 }));
 
+const clock = { now: () => new Date('2027-03-01T12:00:00.000Z') };
 const FIRE_AT = new Date('2027-03-06T09:00:00.000Z');
 const DEFAULT_ACTION_ID = 'expo.modules.notifications.actions.DEFAULT';
 
@@ -34,7 +35,7 @@ function createResponse({ actionIdentifier = DEFAULT_ACTION_ID, data }) {
 /** Subscribes, emits the response from the native module, and returns the listener. */
 function emitResponse(response) {
   const listener = jest.fn();
-  createNotifier().subscribeToResponses(listener);
+  createNotifier({ clock }).subscribeToResponses(listener);
   const [nativeListener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
   nativeListener(createResponse(response));
   return listener;
@@ -46,7 +47,7 @@ beforeEach(() => {
 
 describe('schedule', () => {
   it('passes a date trigger with the channel, the category and the delivery id', async () => {
-    await scheduleReminder(createNotifier());
+    await scheduleReminder(createNotifier({ clock }));
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'reminder-1',
@@ -61,7 +62,13 @@ describe('schedule', () => {
   });
 
   it('passes no category for a notification without a delivery', async () => {
-    await createNotifier().schedule('digest-1', FIRE_AT, 'Your week', 'Nothing to decide.', null);
+    await createNotifier({ clock }).schedule(
+      'digest-1',
+      FIRE_AT,
+      'Your week',
+      'Nothing to decide.',
+      null,
+    );
 
     expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content).toStrictEqual({
       title: 'Your week',
@@ -71,7 +78,7 @@ describe('schedule', () => {
   });
 
   it('registers the "Record level" action once', async () => {
-    const notifier = createNotifier();
+    const notifier = createNotifier({ clock });
 
     await scheduleReminder(notifier);
     await scheduleReminder(notifier);
@@ -87,7 +94,7 @@ describe('schedule', () => {
   });
 
   it('creates the channel on Android only', async () => {
-    await scheduleReminder(createNotifier());
+    await scheduleReminder(createNotifier({ clock }));
 
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
       Platform.select({ ios: [], android: [['reminders', { name: 'Reminders', importance: 6 }]] }),
@@ -95,7 +102,7 @@ describe('schedule', () => {
   });
 
   it('repeats a registration that failed', async () => {
-    const notifier = createNotifier();
+    const notifier = createNotifier({ clock });
     Notifications.setNotificationCategoryAsync.mockRejectedValueOnce(new Error('Context lost'));
     await expect(scheduleReminder(notifier)).rejects.toThrow('Context lost');
 
@@ -107,7 +114,7 @@ describe('schedule', () => {
   it('rejects when the native module fails', async () => {
     Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Alarm limit'));
 
-    await expect(scheduleReminder(createNotifier())).rejects.toThrow('Alarm limit');
+    await expect(scheduleReminder(createNotifier({ clock }))).rejects.toThrow('Alarm limit');
   });
 });
 
@@ -115,37 +122,59 @@ describe('requestPermission', () => {
   it('returns the result of the prompt', async () => {
     requestNotificationPermission.mockResolvedValueOnce('granted');
 
-    expect(await createNotifier().requestPermission()).toBe('granted');
+    expect(await createNotifier({ clock }).requestPermission()).toBe('granted');
   });
 
   it('does not prompt before the registration has succeeded', async () => {
     Notifications.setNotificationCategoryAsync.mockRejectedValueOnce(new Error('Context lost'));
 
-    await expect(createNotifier().requestPermission()).rejects.toThrow('Context lost');
+    await expect(createNotifier({ clock }).requestPermission()).rejects.toThrow('Context lost');
 
     expect(requestNotificationPermission).not.toHaveBeenCalled();
   });
 });
 
 describe('listPending', () => {
-  it('returns the scheduled instant although iOS reports a relative trigger', async () => {
-    Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
-      {
-        identifier: 'reminder-1',
-        content: { title: 'Coffee', body: 'Text', data: { fireAt: '2027-03-06T09:00:00.000Z' } },
-        trigger: { type: 'timeInterval', seconds: 3600, repeats: false },
-      },
-    ]);
+  const content = {
+    title: 'Coffee',
+    body: 'Text',
+    categoryIdentifier: 'delivery',
+    data: { deliveryId: 'delivery-1', fireAt: '2027-03-06T09:00:00.000Z' },
+  };
 
-    expect(await createNotifier().listPending()).toEqual([
+  beforeEach(() => {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: 'reminder-1', content, trigger: { type: 'timeInterval', seconds: 3600 } },
+    ]);
+  });
+
+  it('returns the scheduled instant although iOS reports a relative trigger', async () => {
+    expect(await createNotifier({ clock }).listPending()).toMatchObject([
       { id: 'reminder-1', fireAt: FIRE_AT, title: 'Coffee', body: 'Text' },
     ]);
+  });
+
+  it('restores the alarms once after a launch, on Android only', async () => {
+    const notifier = createNotifier({ clock });
+
+    await notifier.listPending();
+    await notifier.listPending();
+
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject(
+      Platform.select({ ios: [], android: [[{ identifier: 'reminder-1', content }]] }),
+    );
+  });
+
+  it('does not restore an alarm whose time has passed', async () => {
+    await createNotifier({ clock: { now: () => FIRE_AT } }).listPending();
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 });
 
 describe('cancel', () => {
   it('cancels the scheduled notification with that id', async () => {
-    await createNotifier().cancel('reminder-1');
+    await createNotifier({ clock }).cancel('reminder-1');
 
     expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('reminder-1');
   });
@@ -153,7 +182,7 @@ describe('cancel', () => {
 
 describe('dismissAll', () => {
   it('dismisses the delivered notifications', async () => {
-    await createNotifier().dismissAll();
+    await createNotifier({ clock }).dismissAll();
 
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   });
@@ -195,7 +224,7 @@ describe('subscribeToResponses', () => {
       createResponse({ data: { deliveryId: 'delivery-1' } }),
     );
 
-    createNotifier().subscribeToResponses(listener);
+    createNotifier({ clock }).subscribeToResponses(listener);
 
     expect(listener.mock.calls).toEqual([[{ deliveryId: 'delivery-1', action: 'open' }]]);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
@@ -204,7 +233,7 @@ describe('subscribeToResponses', () => {
   it('removes the native listener on unsubscribe', () => {
     const remove = jest.fn();
     Notifications.addNotificationResponseReceivedListener.mockReturnValueOnce({ remove });
-    const unsubscribe = createNotifier().subscribeToResponses(jest.fn());
+    const unsubscribe = createNotifier({ clock }).subscribeToResponses(jest.fn());
 
     unsubscribe();
 
