@@ -3,6 +3,12 @@ import { toSnapshot } from '../store/appStore';
 import { selectToday } from '../store/selectors';
 import { runOptional } from './logFailure';
 
+/** An attempt in progress picks up new operations by itself, and so does its retry. */
+function hasUnattemptedOperations({ syncStatus, outbox }, previousState) {
+  if (syncStatus === 'syncing') return false;
+  return outbox.length > (syncStatus === 'offline' ? previousState.outbox.length : 0);
+}
+
 /** Connects the services to their triggers: store changes, the app's state and the network. */
 export function createLifecycle({
   device,
@@ -33,7 +39,7 @@ export function createLifecycle({
 
     if (!shallow(toSnapshot(state), toSnapshot(previousState))) persistence.flush();
     if (state.records !== previousState.records) notifications.scheduleReconcile();
-    if (state.outbox.length > previousState.outbox.length) sync.scheduleSync();
+    if (hasUnattemptedOperations(state, previousState)) sync.scheduleSync();
     if (state.now !== previousState.now || state.records.user !== previousState.records.user) {
       clock.scheduleAdvance();
     }

@@ -1,5 +1,6 @@
 import { toSnapshot } from '../store/appStore';
 import { createSnapshotStorage } from '../store/snapshotStorage';
+import { SESSION_KEY } from '../store/storageFormat';
 import { logFailure } from './logFailure';
 import { createTaskRunner } from './taskRunner';
 
@@ -54,7 +55,11 @@ export function createPersistenceService({ device, store }) {
     /** Stops following the store, and leaves `finalSnapshot` in storage. */
     closeAccount: (finalSnapshot) => replaceWrite(() => snapshotStorage.save(finalSnapshot)),
 
-    /** Stops following the store, and removes the account from storage. */
-    removeAccount: () => replaceWrite(() => snapshotStorage.remove()),
+    /** Stops following the store, and removes the account and its session from storage. */
+    removeAccount: () =>
+      replaceWrite(async () => {
+        await snapshotStorage.remove();
+        await device.storage.multiRemove([SESSION_KEY]);
+      }),
   };
 }

@@ -94,11 +94,7 @@ export function createSessionService({ device, store, persistence }) {
   /** Removes everything of the session's user from the device, also if it has just expired. */
   const endSession = serializeTransition(async (session) => {
     if (currentSession && session !== currentSession) return;
-    await Promise.all([
-      persistence.removeAccount(),
-      deactivateSession(null),
-      runOptional('Clearing the session', () => storage.multiRemove([SESSION_KEY])),
-    ]);
+    await Promise.all([persistence.removeAccount(), deactivateSession(null)]);
   });
 
   return { getSession: () => currentSession, restoreSession, beginSession, endSession };

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 export const CORRECT_PASSWORD = 'correct-password';
 export const CORRECT_CODE = '123456';
 export const SESSION_TOKEN = 'session-token';
@@ -144,12 +146,18 @@ export function createFakeApi({ user, deliveries = [], readings = [], ledgerEntr
       interceptors.push({ route, run: () => createFailure(failure) });
     },
 
-    /** Handles the next call of `route`, but replies only when the returned function is called. */
-    holdNextReply(route) {
+    /** Fails the next call of `route` at once, as axios does after its timeout. */
+    timeOutNextCall(route) {
+      const error = new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
+      interceptors.push({ route, run: () => Promise.reject(error) });
+    },
+
+    /** Holds the reply to the next call of `route`, or `failure`, and returns its release. */
+    holdNextReply(route, failure) {
       let releaseReply;
       const released = new Promise((resolve) => (releaseReply = resolve));
       const run = async (handleRequest) => {
-        const response = handleRequest();
+        const response = failure ? createFailure(failure) : handleRequest();
         await released;
         return response;
       };
