@@ -6,7 +6,7 @@ import { startTestServer } from './test-server.js';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-export const { DATABASE_URL } = process.env;
+export const DATABASE_URL = process.env.DATABASE_URL;
 export const POSTGRES_SUITE_OPTIONS = { skip: !DATABASE_URL && 'DATABASE_URL is not set' };
 
 /** Starts a server for the enclosing suite. The context has `server` and `api` once tests run. */

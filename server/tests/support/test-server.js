@@ -11,7 +11,7 @@ import { createTestDatabase } from './test-database.js';
 
 const MIN_BCRYPT_COST = 4;
 
-const UNREACHABLE_RATE_LIMITS = Object.fromEntries(
+export const UNREACHABLE_RATE_LIMITS = Object.fromEntries(
   Object.keys(DEFAULT_RATE_LIMITS).map((name) => [name, { points: 1e9, duration: 60 }]),
 );
 
