@@ -1,5 +1,5 @@
 import { formatCount } from '../utils/formatter';
-import { countDaysBetween } from './calendar';
+import { addCalendarDays, countDaysBetween } from './calendar';
 import { MAX_SUPPLY_DAYS } from './forecast';
 import { fitLine } from './leastSquares';
 import { describeVerdict } from './verdictText';
@@ -28,10 +28,10 @@ function listInputRows(inputs) {
     { label: 'Last reading', value: `${lastLevel} on ${formatter.formatDate(lastReading.date)}` },
     { label: 'Next box arrives', value: formatter.formatDate(delivery.nextArrivalDate) },
     { label: 'Safety buffer', value: formatCount(bufferDays, 'day') },
+    { label: 'Readings since the last refill', value: formatter.formatNumber(readingCount) },
     {
-      label: 'Readings since the last refill',
-      value: formatter.formatNumber(readingCount),
-      formula: `${confirmedEstimateCount || 'None'} only confirmed the estimate`,
+      label: 'Of those, confirmed estimates',
+      value: formatter.formatNumber(confirmedEstimateCount),
     },
   ];
 }
@@ -43,8 +43,8 @@ function listFittedRateRows(inputs) {
   const numerator = formatPreciseNumber(-sumOfProducts);
   const denominator = formatPreciseNumber(sumOfSquares);
   return [
-    ...forecast.fitPoints.map(({ date, day, remaining }) => ({
-      label: `Day ${day} (${formatDate(date)})`,
+    ...forecast.fitPoints.map(({ day, remaining }) => ({
+      label: `Day ${day} (${formatDate(addCalendarDays(forecast.fitStartDate, day))})`,
       value: formatLevel(remaining, inputs),
     })),
     { label: 'Average day', value: formatPreciseNumber(meanDay) },

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-// toCalendarDate and toDayNumber run once for each reading, where date-fns's format and
-// differenceInCalendarDays would cost several times the rest of the forecast.
+// toCalendarDate and toDayNumber run once for each reading, so they avoid date-fns's slower
+// format and differenceInCalendarDays.
 
 function padTwoDigits(value) {
   return value < 10 ? `0${value}` : value;
@@ -17,8 +17,8 @@ export function toCalendarDate(dateOrInstant) {
 
 /** Returns the count of calendar days from 1970-01-01 to the local date of `dateTime`. */
 export function toDayNumber(dateTime) {
-  const utcMidnight = Date.UTC(dateTime.getFullYear(), dateTime.getMonth(), dateTime.getDate());
-  return utcMidnight / millisecondsInDay;
+  const localTime = dateTime.getTime() - dateTime.getTimezoneOffset() * millisecondsInMinute;
+  return Math.floor(localTime / millisecondsInDay);
 }
 
 /** Returns the Date at `hour` local time on a YYYY-MM-DD date. No clock change skips noon. */

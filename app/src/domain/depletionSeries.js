@@ -16,10 +16,10 @@ function computeTrend({ rateSource, dailyRate, fitPoints, fitSpanDays, lastReadi
  * Only `trend.zeroDay` can be fractional. `todayDay` and `arrivalDay` can be negative.
  */
 export function computeDepletionSeries({ forecast, delivery, today }) {
-  const startDate = forecast.fitPoints[0].date;
+  const startDate = forecast.fitStartDate;
   return {
     startDate,
-    points: forecast.fitPoints.map(({ day, remaining }) => ({ day, remaining })),
+    points: forecast.fitPoints,
     trend: computeTrend(forecast),
     todayDay: countDaysBetween(startDate, today),
     arrivalDay: countDaysBetween(startDate, delivery.nextArrivalDate),
