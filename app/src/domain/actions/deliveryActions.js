@@ -3,6 +3,7 @@ import { toCalendarDate } from '../calendar';
 import { pickFields } from '../collections';
 import { getReadingInstant } from '../restock';
 import { getInterval, rescheduleDelivery, toIntervalFields } from '../schedule';
+import { isUnitChanged } from '../unit';
 import { createDelete, createDeliveryUpsert, createReadingInserts } from './changes';
 
 const EDITABLE_FIELDS = [
@@ -60,7 +61,7 @@ function applyFields(delivery, fields) {
 export function updateDelivery(context, fields) {
   const { delivery, now } = context;
   const updated = applyFields(delivery, fields);
-  if (updated.unitLabel === delivery.unitLabel) return [createDeliveryUpsert(updated)];
+  if (!isUnitChanged(delivery, updated.unitLabel)) return [createDeliveryUpsert(updated)];
 
   if (fields.remaining == null) {
     throw new UserInputError(`Enter how much is left, in ${updated.unitLabel}.`);
