@@ -9,7 +9,8 @@ export function isDateInRange(date) {
   return date >= LIMITS.minDate && date <= LIMITS.maxDate;
 }
 
-function isStorableString(value, format) {
+function isStorableString(value, fieldSchema) {
+  const { format } = fieldSchema.anyOf?.[0] ?? fieldSchema;
   if (format === 'date') return isDateInRange(value);
   if (format === 'date-time') {
     return value >= EPOCH_DATE && value.slice(0, EPOCH_DATE.length) <= LIMITS.maxDate;
@@ -23,7 +24,7 @@ function findUnstorableField(row, { properties }) {
   return Object.keys(row).find(
     (fieldName) =>
       typeof row[fieldName] === 'string' &&
-      !isStorableString(row[fieldName], properties[fieldName].format),
+      !isStorableString(row[fieldName], properties[fieldName]),
   );
 }
 
