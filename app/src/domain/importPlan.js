@@ -13,6 +13,7 @@ function matchRows({ fileRows, accountRows, instantField, detailField }) {
   const getInstantKey = (row) => row[instantField];
 
   for (const getKey of [getExactKey, getInstantKey]) {
+    if (unmatchedAccountRows.size === 0) break;
     const candidatesByKey = groupByKey(unmatchedAccountRows, getKey);
     for (const fileRow of fileRows.filter((row) => !matches.has(row))) {
       const accountRow = candidatesByKey.get(getKey(fileRow))?.shift();

@@ -13,7 +13,7 @@ function getDayOfMonth(date) {
 }
 
 /** Returns the days from the processing date to the arrival date. */
-export function countTransitDays(delivery) {
+function countTransitDays(delivery) {
   return countDaysBetween(delivery.nextProcessDate, delivery.nextArrivalDate);
 }
 
