@@ -6,9 +6,11 @@ import { applyChanges, getReadings } from './records';
 
 const indexRowsById = weakMapMemoize((rows) => new Map(rows.map((row) => [row.id, row])));
 
-function findRow(records, { table, payload }) {
+function findEarlierVersion(records, { table, payload }) {
   if (table === 'users') return records.user;
-  const rows = table === 'readings' ? getReadings(records, payload.deliveryId) : records[table];
+  // A ledger entry is never edited, so it has no earlier version.
+  if (table === 'ledgerEntries') return undefined;
+  const rows = table === 'readings' ? getReadings(records, payload.deliveryId) : records.deliveries;
   return indexRowsById(rows).get(payload.id);
 }
 
@@ -16,7 +18,7 @@ function findRow(records, { table, payload }) {
 function computeUpdatedAt(state, change, nowInstant) {
   let updatedAt = nowInstant;
   for (const records of [state.records, state.pulledRecords]) {
-    const row = findRow(records, change);
+    const row = findEarlierVersion(records, change);
     if (row && row.updatedAt >= updatedAt) {
       updatedAt = new Date(Date.parse(row.updatedAt) + 1).toISOString();
     }

@@ -46,14 +46,22 @@ function compareByTakenAt(left, right) {
   return compareStrings(left.takenAt, right.takenAt) || compareStrings(left.id, right.id);
 }
 
+/** New rows usually come after all existing ones, and then need no sort. */
+function mergeSortedRows(rows, newRows, compareRows) {
+  const isOverlapping =
+    rows.length > 0 && newRows.length > 0 && compareRows(rows.at(-1), newRows[0]) > 0;
+  return isOverlapping ? rows.concat(newRows).sort(compareRows) : rows.concat(newRows);
+}
+
 function applyRowChanges(rows, changes, compareRows) {
   if (changes.length === 0) return rows;
   const lastChangeById = new Map(changes.map((change) => [change.payload.id, change]));
-  const nextRows = rows.filter((row) => !lastChangeById.has(row.id));
-  for (const { op, payload } of lastChangeById.values()) {
-    if (op === 'upsert') nextRows.push(payload);
-  }
-  return nextRows.sort(compareRows);
+  const unchangedRows = rows.filter((row) => !lastChangeById.has(row.id));
+  const upsertedRows = [...lastChangeById.values()]
+    .filter((change) => change.op === 'upsert')
+    .map((change) => change.payload)
+    .sort(compareRows);
+  return mergeSortedRows(unchangedRows, upsertedRows, compareRows);
 }
 
 function applyUserChange(user, { table, payload }) {

@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from 'reselect';
+import { createSelector, createStructuredSelector, weakMapMemoize } from 'reselect';
 import { toCalendarDate } from '../domain/calendar';
 import { compareByUrgency, summarizeDelivery } from '../domain/deliverySummary';
 import { computeForecast } from '../domain/forecast';
@@ -41,32 +41,35 @@ export const selectReadOnlyDeliveryIds = createSelector(
   (deliveries, isPaid) => getReadOnlyDeliveryIds({ deliveries, isPaid }),
 );
 
-const computeSummary = weakMapMemoize(
-  (now, bufferDays, leadDays, isReadOnly, delivery, readings) => {
-    const forecast = computeForecast({
-      delivery,
-      readings,
-      bufferDays,
-      today: toCalendarDate(now),
-    });
+const createUserFieldSelector = (fieldName) => (state) => selectUser(state)?.[fieldName];
+
+/** Changes only with the fields that a summary depends on. */
+const selectSummarySettings = createStructuredSelector({
+  bufferDays: createUserFieldSelector('bufferDays'),
+  defaultLeadDays: createUserFieldSelector('defaultLeadDays'),
+  entitlement: createUserFieldSelector('entitlement'),
+  entitlementExpiresAt: createUserFieldSelector('entitlementExpiresAt'),
+});
+
+/** Returns a function that computes each delivery's summary once for each version of its rows. */
+const selectSummarizer = createSelector([selectSummarySettings, selectNow], (user, now) => {
+  const { bufferDays } = user;
+  const today = toCalendarDate(now);
+  return weakMapMemoize((isReadOnly, delivery, readings) => {
+    const forecast = computeForecast({ delivery, readings, bufferDays, today });
+    const leadDays = getLeadDays({ delivery, user, now });
     return summarizeDelivery({ delivery, forecast, bufferDays, leadDays, isReadOnly, now });
-  },
-);
+  });
+});
 
 /** In the order of `selectDeliveries`. */
 const selectSummaries = createSelector(
-  [selectDeliveries, selectReadingsByDeliveryId, selectUser, selectReadOnlyDeliveryIds, selectNow],
-  (deliveries, readingsByDeliveryId, user, readOnlyIds, now) =>
-    deliveries.map((delivery) =>
-      computeSummary(
-        now,
-        user.bufferDays,
-        getLeadDays({ delivery, user, now }),
-        readOnlyIds.has(delivery.id),
-        delivery,
-        readingsByDeliveryId[delivery.id] ?? NO_ROWS,
-      ),
-    ),
+  [selectDeliveries, selectReadingsByDeliveryId, selectReadOnlyDeliveryIds, selectSummarizer],
+  (deliveries, readingsByDeliveryId, readOnlyIds, computeSummary) =>
+    deliveries.map((delivery) => {
+      const readings = readingsByDeliveryId[delivery.id] ?? NO_ROWS;
+      return computeSummary(readOnlyIds.has(delivery.id), delivery, readings);
+    }),
 );
 
 const selectDeliveryIndexById = createSelector(
@@ -77,12 +80,17 @@ const selectDeliveryIndexById = createSelector(
 export const selectSummary = (state, deliveryId) =>
   selectSummaries(state)[selectDeliveryIndexById(state).get(deliveryId)];
 
-export const selectTodaySummaries = createSelector([selectSummaries], (summaries) =>
-  [...summaries].sort(compareByUrgency),
-);
+// Each sort starts from the previous order. One change moves one delivery, so it takes linear time.
+let indexesByUrgency = [];
+
+export const selectTodaySummaries = createSelector([selectSummaries], (summaries) => {
+  if (indexesByUrgency.length !== summaries.length) indexesByUrgency = [...summaries.keys()];
+  indexesByUrgency.sort((left, right) => compareByUrgency(summaries[left], summaries[right]));
+  return indexesByUrgency.map((index) => summaries[index]);
+});
 
 const selectDeliveriesByName = createSelector([selectDeliveries], (deliveries) =>
-  [...deliveries].sort((deliveryA, deliveryB) => deliveryA.name.localeCompare(deliveryB.name)),
+  [...deliveries].sort((left, right) => left.name.localeCompare(right.name)),
 );
 
 export const selectShelfSummaries = createSelector(

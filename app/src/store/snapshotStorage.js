@@ -1,51 +1,48 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createEmptySnapshot } from './appStore';
-import { haveSameItems } from './records';
+import { haveSameItems, NO_ROWS } from './records';
 import { getAccountKeyPrefix, readDocument, writeDocument } from './storageFormat';
 
 // Keeps each value below Android's limit of about 2 MB.
 const CHUNK_SIZE = 500;
 
-function splitList(list) {
-  return Array.from({ length: Math.ceil(list.length / CHUNK_SIZE) }, (_, index) =>
-    list.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+function getCollections({ pulledRecords, outbox, rejections }) {
+  const { deliveries, readingsByDeliveryId: readings, ledgerEntries } = pulledRecords;
+  return { deliveries, readings, ledgerEntries, outbox, rejections };
+}
+
+/** Returns the items of each chunk. Readings have one chunk for each delivery. None is empty. */
+function splitCollection(collection) {
+  if (!Array.isArray(collection))
+    return Object.values(collection).filter((rows) => rows.length > 0);
+  return Array.from({ length: Math.ceil(collection.length / CHUNK_SIZE) }, (_, index) =>
+    collection.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
   );
 }
 
-/** Returns the content of each chunk, by collection. No chunk is empty. */
-function splitSnapshot({ pulledRecords, outbox, rejections }) {
-  return {
-    deliveries: splitList(pulledRecords.deliveries),
-    readings: Object.values(pulledRecords.readingsByDeliveryId).filter((rows) => rows.length > 0),
-    ledgerEntries: splitList(pulledRecords.ledgerEntries),
-    outbox: splitList(outbox),
-    rejections: splitList(rejections),
-  };
-}
-
-/** The inverse of splitSnapshot. A chunk that is missing from storage is null. */
-function joinSnapshot({ user, cursor, isFirstSyncPending }, chunksByCollection) {
+/** A chunk that is missing from storage has no items. */
+function joinChunks({ user, cursor, isFirstSyncPending }, chunksByCollection) {
   const { deliveries, readings, ledgerEntries, outbox, rejections } = chunksByCollection;
-  const unsyncedChanges = {
-    outbox: outbox.flatMap((chunk) => chunk ?? []),
-    rejections: rejections.flatMap((chunk) => chunk ?? []),
-  };
+  const joinItems = (chunks) => chunks.flatMap(({ items }) => items);
+  const unsyncedChanges = { outbox: joinItems(outbox), rejections: joinItems(rejections) };
   // The server still has every pulled row, so an incomplete copy is pulled again.
-  if ([...deliveries, ...readings, ...ledgerEntries].includes(null)) {
+  if ([...deliveries, ...readings, ...ledgerEntries].some(({ items }) => items.length === 0)) {
     return { ...createEmptySnapshot(user), ...unsyncedChanges };
   }
   const pulledRecords = {
     user,
-    deliveries: deliveries.flat(),
-    readingsByDeliveryId: Object.fromEntries(readings.map((rows) => [rows[0].deliveryId, rows])),
-    ledgerEntries: ledgerEntries.flat(),
+    deliveries: joinItems(deliveries),
+    readingsByDeliveryId: Object.fromEntries(
+      readings.map(({ items }) => [items[0].deliveryId, items]),
+    ),
+    ledgerEntries: joinItems(ledgerEntries),
   };
   return { pulledRecords, cursor, isFirstSyncPending, ...unsyncedChanges };
 }
 
-function mapCollections(listsByCollection, mapItem) {
+function mapValues(object, mapValue) {
   return Object.fromEntries(
-    Object.entries(listsByCollection).map(([collection, list]) => [collection, list.map(mapItem)]),
+    Object.entries(object).map(([name, value]) => [name, mapValue(value, name)]),
   );
 }
 
@@ -60,73 +57,98 @@ export function createSnapshotStorage({ storage, createId }, userId) {
   const chunkKeyPrefix = `${keyPrefix}chunk:`;
   const toChunkKey = (chunkId) => chunkKeyPrefix + chunkId;
 
-  let savedSnapshot = null;
-  let savedChunkByFirstItem = new Map();
-  // Every chunk that may be in storage, including those of a failed or interrupted save.
-  let storedChunkIds = new Set();
+  // What the manifest in storage describes: `{ snapshot, chunksByCollection }`.
+  let saved = null;
+  // The chunks that may be in storage, but that the manifest does not list.
+  let unusedChunkIds = new Set();
 
-  function markSaved(snapshot, chunks) {
-    savedSnapshot = snapshot;
-    savedChunkByFirstItem = new Map(chunks.map((chunk) => [chunk.items[0], chunk]));
+  async function removeUnusedChunks() {
+    if (unusedChunkIds.size > 0) await storage.multiRemove([...unusedChunkIds].map(toChunkKey));
+    unusedChunkIds.clear();
   }
 
-  async function removeChunksExcept(chunks) {
-    const retainedIds = new Set(chunks.map((chunk) => chunk.id));
-    const unusedIds = [...storedChunkIds].filter((id) => !retainedIds.has(id));
-    if (unusedIds.length > 0) await storage.multiRemove(unusedIds.map(toChunkKey));
-    storedChunkIds = retainedIds;
+  async function listChunkIds() {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(chunkKeyPrefix));
+    return keys.map((key) => key.slice(chunkKeyPrefix.length));
+  }
+
+  async function readChunks(chunkIds) {
+    const entries = chunkIds.length > 0 ? await storage.multiGet(chunkIds.map(toChunkKey)) : [];
+    return new Map(
+      entries.map(([key, text]) => {
+        // AsyncStorage reports some failed reads as a missing value.
+        if (!text) throw new Error(`${key} exists, but multiGet returned no value.`);
+        return [key.slice(chunkKeyPrefix.length), JSON.parse(text)];
+      }),
+    );
   }
 
   /** Resolves with null when nothing is saved. */
   async function load() {
-    const chunkKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(chunkKeyPrefix));
-    storedChunkIds = new Set(chunkKeys.map((key) => key.slice(chunkKeyPrefix.length)));
+    unusedChunkIds = new Set(await listChunkIds());
     const manifest = await readDocument(storage, manifestKey);
     if (!manifest) return null;
 
-    const textByKey = new Map(chunkKeys.length > 0 ? await storage.multiGet(chunkKeys) : []);
-    const chunks = [];
-    const chunksByCollection = mapCollections(manifest.chunkIds, (id) => {
-      if (!storedChunkIds.has(id)) return null;
-      const text = textByKey.get(toChunkKey(id));
-      // AsyncStorage reports some failed reads as a missing value.
-      if (!text) throw new Error(`${toChunkKey(id)} exists, but multiGet returned no value.`);
-      const items = JSON.parse(text);
-      chunks.push({ id, items });
-      return items;
+    const listedIds = Object.values(manifest.chunkIds).flat();
+    const itemsById = await readChunks(listedIds.filter((id) => unusedChunkIds.has(id)));
+    listedIds.forEach((id) => unusedChunkIds.delete(id));
+    const chunksByCollection = mapValues(manifest.chunkIds, (ids) =>
+      ids.map((id) => ({ id, items: itemsById.get(id) ?? NO_ROWS })),
+    );
+    saved = { snapshot: joinChunks(manifest, chunksByCollection), chunksByCollection };
+    return saved.snapshot;
+  }
+
+  /** Returns the chunks of `snapshot`, and how they differ from the saved ones. */
+  function planSave(snapshot) {
+    const savedCollections = saved && getCollections(saved.snapshot);
+    const addedChunks = [];
+    const replacedChunks = [];
+    const chunksByCollection = mapValues(getCollections(snapshot), (collection, name) => {
+      const savedChunks = saved?.chunksByCollection[name] ?? [];
+      if (collection === savedCollections?.[name]) return savedChunks;
+
+      const unmatchedByFirstItem = new Map(savedChunks.map((chunk) => [chunk.items[0], chunk]));
+      const chunks = splitCollection(collection).map((items) => {
+        const savedChunk = unmatchedByFirstItem.get(items[0]);
+        if (savedChunk && haveSameItems(savedChunk.items, items)) {
+          unmatchedByFirstItem.delete(items[0]);
+          return savedChunk;
+        }
+        addedChunks.push({ id: createId(), items });
+        return addedChunks.at(-1);
+      });
+      replacedChunks.push(...unmatchedByFirstItem.values());
+      return chunks;
     });
-    const snapshot = joinSnapshot(manifest, chunksByCollection);
-    markSaved(snapshot, chunks);
-    return snapshot;
+    return { chunksByCollection, addedChunks, replacedChunks };
   }
 
   async function save(snapshot) {
-    if (shallow(snapshot, savedSnapshot)) return;
-    const chunks = [];
-    const newEntries = [];
-    const chunkIds = mapCollections(splitSnapshot(snapshot), (items) => {
-      let chunk = savedChunkByFirstItem.get(items[0]);
-      if (!chunk || !haveSameItems(chunk.items, items)) {
-        chunk = { id: createId(), items };
-        storedChunkIds.add(chunk.id);
-        newEntries.push([toChunkKey(chunk.id), JSON.stringify(items)]);
-      }
-      chunks.push(chunk);
-      return chunk.id;
+    if (shallow(snapshot, saved?.snapshot)) return;
+    const { chunksByCollection, addedChunks, replacedChunks } = planSave(snapshot);
+
+    addedChunks.forEach(({ id }) => unusedChunkIds.add(id));
+    const entries = addedChunks.map(({ id, items }) => [toChunkKey(id), JSON.stringify(items)]);
+    if (entries.length > 0) await storage.multiSet(entries);
+    await writeDocument(storage, manifestKey, {
+      user: snapshot.pulledRecords.user,
+      cursor: snapshot.cursor,
+      isFirstSyncPending: snapshot.isFirstSyncPending,
+      chunkIds: mapValues(chunksByCollection, (chunks) => chunks.map(({ id }) => id)),
     });
 
-    if (newEntries.length > 0) await storage.multiSet(newEntries);
-    const { pulledRecords, cursor, isFirstSyncPending } = snapshot;
-    const manifest = { user: pulledRecords.user, cursor, isFirstSyncPending, chunkIds };
-    await writeDocument(storage, manifestKey, manifest);
-    markSaved(snapshot, chunks);
-    await removeChunksExcept(chunks);
+    saved = { snapshot, chunksByCollection };
+    addedChunks.forEach(({ id }) => unusedChunkIds.delete(id));
+    replacedChunks.forEach(({ id }) => unusedChunkIds.add(id));
+    await removeUnusedChunks();
   }
 
   async function remove() {
     await storage.multiRemove([manifestKey]);
-    markSaved(null, []);
-    await removeChunksExcept([]);
+    saved = null;
+    unusedChunkIds = new Set(await listChunkIds());
+    await removeUnusedChunks();
   }
 
   return { load, save, remove };
