@@ -38,6 +38,7 @@ export const LIMITS = {
 };
 
 export const PATTERNS = {
+  code: new RegExp(schemas.CodeVerification.properties.code.pattern),
   currency: new RegExp(delivery.currency.pattern),
   email: new RegExp(schemas.Credentials.properties.email.pattern),
   retailerUrl: new RegExp(getNonNullSchema(delivery.retailerUrl).pattern),

@@ -62,7 +62,7 @@ const darkTheme = {
 
 export const THEMES = { light: lightTheme, dark: darkTheme };
 
-export const SPACING = { xs: 4, sm: 8, compact: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
+export const SPACING = { none: 0, xs: 4, sm: 8, compact: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
 
 export const RADIUS = { sm: 8, md: 12, lg: 18, xl: 26, pill: 999 };
 

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import Button from './Button';
+import Row from './layout/Row';
+
+/** Compact buttons that share a line, and wrap when they do not fit. */
+export default function ButtonGroup({ buttons }) {
+  return (
+    <Row isWrapping>
+      {buttons.map((button) => (
+        <Button key={button.label} isCompact variant="outline" style={styles.button} {...button} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { PAID_FEATURES } from '../../constants/paidFeatures';
+import { SPACING } from '../../constants/theme';
+import { computeCadenceFit } from '../../domain/cadenceFit';
+import { describeInterval } from '../../domain/verdictText';
+import { useActionFeedback } from '../../hooks/useActionFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
+import { formatCount } from '../../utils/formatter';
+import AppText from '../AppText';
+import Button from '../Button';
+import Column from '../layout/Column';
+import ListRow from '../ListRow';
+
+export default function CadenceFitRow({ summary: { delivery, forecast } }) {
+  const { actions } = useServices();
+  const { runWithUndo } = useActionFeedback();
+  const { formatMoney } = useFormatter();
+  const { missingReadingCount, intervalDays, canAdopt, monthlyCostChange } = computeCadenceFit({
+    delivery,
+    forecast,
+  });
+
+  if (missingReadingCount !== undefined) {
+    const subtitle = `Needs ${formatCount(missingReadingCount, 'more reading')}, on different days`;
+    return <ListRow {...PAID_FEATURES.cadenceFit} subtitle={subtitle} />;
+  }
+
+  const fittedInterval = describeInterval({ intervalDays });
+  const costChange = formatMoney(Math.abs(monthlyCostChange), delivery.currency);
+
+  function adoptInterval() {
+    return runWithUndo(`Now ${fittedInterval}.`, () =>
+      actions.adoptInterval(delivery.id, { intervalDays }),
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        {...PAID_FEATURES.cadenceFit}
+        subtitle={`One box lasts you ${formatCount(intervalDays, 'day')}`}
+      />
+      {canAdopt && (
+        <Column gap="sm" style={styles.suggestion}>
+          <AppText variant="caption">
+            A box {fittedInterval}, instead of {describeInterval(delivery)}, would cost {costChange}{' '}
+            {monthlyCostChange > 0 ? 'more' : 'less'} a month. Change it at the retailer first.
+          </AppText>
+          <Button
+            isCompact
+            variant="outline"
+            label={`I changed it to ${fittedInterval}`}
+            onPress={adoptInterval}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestion: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,30 @@
+import { toCalendarDate } from '../../domain/calendar';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOverlays } from '../../hooks/useOverlays';
+import ListRow from '../ListRow';
+import ReadingCorrectionSheet from '../sheets/ReadingCorrectionSheet';
+import RejectionFlag from '../sync/RejectionFlag';
+
+export default function ReadingRow({ summary: { delivery, isReadOnly }, reading }) {
+  const { openSheet } = useOverlays();
+  const { formatQuantity, formatTime, formatWeekdayDate } = useFormatter();
+
+  const details = [
+    `${formatWeekdayDate(toCalendarDate(reading.takenAt))}, ${formatTime(reading.takenAt)}`,
+    reading.confirmedEstimate && 'confirmed estimate',
+    reading.takenAt < delivery.restockAt && 'earlier cycle',
+  ];
+
+  function openCorrection() {
+    openSheet(<ReadingCorrectionSheet delivery={delivery} reading={reading} />);
+  }
+
+  return (
+    <ListRow
+      title={formatQuantity(reading.remaining, delivery.unitLabel)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      flag={<RejectionFlag rowId={reading.id} />}
+      onPress={isReadOnly ? undefined : openCorrection}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { snapToStep, stepLevel } from '../../domain/levelScale';
+import { clampNumber } from '../../domain/numbers';
+import { useServices } from '../../hooks/useServices';
+import IconButton from '../IconButton';
+import Row from '../layout/Row';
+import DialFace from './DialFace';
+import { getDragStartTurn, getTurnAtPoint, unwrapTurn } from './dialGeometry';
+
+const MAX_DIAL_SIZE = 256;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A circular drag control from 0 to `scale.maximum`. `children` is shown at its centre. */
+export default function LevelDial({ value, valueText, scale, packageQty, onChange, children }) {
+  const { haptics } = useServices().device;
+  const { width } = useWindowDimensions();
+  const dragTurnRef = useRef(0);
+  const { step, maximum } = scale;
+  const size = Math.min(MAX_DIAL_SIZE, width - 2 * (SPACING.md + MIN_TOUCH_SIZE));
+  const fraction = clampNumber(value / maximum, 0, 1);
+
+  function changeValue(nextValue) {
+    if (nextValue === value) return;
+    haptics.playTick();
+    onChange(nextValue);
+  }
+
+  function stepValue(direction) {
+    changeValue(stepLevel({ value, step, direction }));
+  }
+
+  function getTouchTurn({ x, y }) {
+    return getTurnAtPoint({ x: x - size / 2, y: y - size / 2 });
+  }
+
+  function dragToTurn(turn) {
+    dragTurnRef.current = turn;
+    changeValue(snapToStep(clampNumber(turn, 0, 1) * maximum, step));
+  }
+
+  const panGesture = usePanGesture({
+    testID: 'level-dial',
+    disableReanimated: true,
+    minDistance: 0,
+    onBegin: (event) => dragToTurn(getDragStartTurn(getTouchTurn(event), fraction)),
+    onUpdate: (event) => dragToTurn(unwrapTurn(getTouchTurn(event), dragTurnRef.current)),
+  });
+
+  return (
+    <Row gap="none" isJustified>
+      <IconButton isTinted icon="remove" label="Less" onPress={() => stepValue(-1)} />
+      <View>
+        <GestureDetector gesture={panGesture}>
+          <View
+            accessible
+            accessibilityRole="adjustable"
+            aria-label="Level"
+            aria-valuetext={valueText}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+            }
+            collapsable={false}
+          >
+            <DialFace size={size} fraction={fraction} packageFraction={packageQty / maximum} />
+          </View>
+        </GestureDetector>
+        <View style={styles.center}>{children}</View>
+      </View>
+      <IconButton isTinted icon="add" label="More" onPress={() => stepValue(1)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { position: 'absolute', inset: '22%', justifyContent: 'center' },
+});

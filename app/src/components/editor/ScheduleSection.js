@@ -1,0 +1,43 @@
+import { useWatch } from 'react-hook-form';
+import Card from '../Card';
+import ChoiceField from '../form/ChoiceField';
+import ScheduleFields from '../form/ScheduleFields';
+import TextField from '../form/TextField';
+import Section from '../Section';
+
+const INTERVAL_UNIT_OPTIONS = [
+  { value: 'days', label: 'Days' },
+  { value: 'weeks', label: 'Weeks' },
+  { value: 'months', label: 'Months' },
+];
+const SINGULAR_UNITS = { days: 'day', weeks: 'week', months: 'month' };
+
+export default function ScheduleSection({ form }) {
+  const [count, unit] = useWatch({
+    control: form.control,
+    name: ['intervalCount', 'intervalUnit'],
+  });
+
+  return (
+    <Section title="Schedule">
+      <Card>
+        <ChoiceField
+          form={form}
+          name="intervalUnit"
+          label="Interval unit"
+          options={INTERVAL_UNIT_OPTIONS}
+          onChange={() => form.clearErrors('intervalCount')}
+        />
+        <TextField
+          form={form}
+          name="intervalCount"
+          label="A box every"
+          suffix={count === '1' ? SINGULAR_UNITS[unit] : unit}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+        <ScheduleFields form={form} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { useWatch } from 'react-hook-form';
+import { getUsageFieldName } from '../../forms/deliveryForm';
+import { useServices } from '../../hooks/useServices';
+import { parseDecimal } from '../../utils/parseDecimal';
+import Banner from '../Banner';
+import Card from '../Card';
+import OverstockWarning from '../delivery/OverstockWarning';
+import ChoiceField from '../form/ChoiceField';
+import TextField from '../form/TextField';
+import Section from '../Section';
+
+const USAGE_MODE_OPTIONS = [
+  { value: 'dailyUse', label: 'Use per day' },
+  { value: 'daysPerBox', label: 'Days per box' },
+];
+
+export default function SupplySection({ form, isNew, hasNewUnit }) {
+  const { decimalSeparator } = useServices().device.locale;
+  const [unitLabel, usageMode, packageText, remainingText] = useWatch({
+    control: form.control,
+    name: ['unitLabel', 'usageMode', 'packageQty', 'remaining'],
+  });
+  const packageQty = parseDecimal(packageText, decimalSeparator);
+  const asksForLevel = isNew || hasNewUnit;
+  const isOverstocked = asksForLevel && parseDecimal(remainingText, decimalSeparator) > packageQty;
+  const usageFieldName = getUsageFieldName(hasNewUnit);
+  const isDailyUse = usageMode === 'dailyUse';
+
+  return (
+    <Section title="Your supply">
+      <Card>
+        {hasNewUnit && (
+          <Banner
+            tone="info"
+            icon="information-circle"
+            message="The unit changed, so enter what is left and your use in the new unit. Earlier readings will no longer count."
+          />
+        )}
+        {asksForLevel && (
+          <TextField
+            form={form}
+            name="remaining"
+            nextName={usageFieldName}
+            label="Amount left now"
+            suffix={unitLabel}
+            inputMode="decimal"
+          />
+        )}
+        {isOverstocked && <OverstockWarning packageQty={packageQty} unitLabel={unitLabel} />}
+        <ChoiceField
+          form={form}
+          name="usageMode"
+          label="How to give your use"
+          options={USAGE_MODE_OPTIONS}
+          onChange={() => form.setValue(usageFieldName, '', { shouldDirty: true })}
+        />
+        <TextField
+          key={usageFieldName}
+          form={form}
+          name={usageFieldName}
+          nextName="intervalCount"
+          label={isDailyUse ? 'Daily use (optional)' : 'One box lasts me (optional)'}
+          suffix={isDailyUse ? `${unitLabel} a day`.trim() : 'days'}
+          hint="A guess is fine. Your readings will correct it."
+          inputMode="decimal"
+        />
+      </Card>
+    </Section>
+  );
+}

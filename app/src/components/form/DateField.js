@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { LIMITS } from '../../constants/limits';
+import { SPACING } from '../../constants/theme';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSelector } from '../../hooks/useSelector';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { selectToday } from '../../store/selectors';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Column from '../layout/Column';
+import Touchable from '../Touchable';
+import FieldFrame from './FieldFrame';
+
+/** The calendar date `name` of a react-hook-form `form`. A tap opens the device's date picker. */
+export default function DateField({
+  form,
+  name,
+  label,
+  hint,
+  minimumDate = LIMITS.minDate,
+  maximumDate = LIMITS.maxDate,
+  onChange,
+}) {
+  const { DatePicker } = useServices().device;
+  const { tones } = useTheme();
+  const { formatWeekdayDate } = useFormatter();
+  const today = useSelector(selectToday);
+  const { field, fieldState } = useController({ control: form.control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const dateText = field.value === today ? 'Today' : formatWeekdayDate(field.value);
+
+  function handlePress() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  function handleChange(date) {
+    onChange?.(date);
+    field.onChange(date);
+  }
+
+  return (
+    <Column gap="sm">
+      <FieldFrame label={label} hint={hint} error={fieldState.error} isActive={isOpen}>
+        <Touchable
+          aria-label={`${label}: ${dateText}`}
+          aria-expanded={isOpen}
+          onPress={handlePress}
+          style={styles.button}
+        >
+          <AppText>{dateText}</AppText>
+          <Icon name="calendar-outline" />
+        </Touchable>
+      </FieldFrame>
+      {isOpen && (
+        <DatePicker
+          label={label}
+          value={field.value}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          accentColor={tones.brand.shape}
+          onChange={handleChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.compact,
+  },
+});

@@ -1,0 +1,42 @@
+import { useHeaderHeight } from '@react-navigation/elements';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../hooks/useTheme';
+
+/** The frame of a stack screen: scrolling content, and a `footer` that stays above the keyboard. */
+export default function ScrollScreen({ footer, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.compact };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.screen, headerHeight === 0 && { paddingTop: insets.top }]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && bottomPadding]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1 },
+  content: { gap: SPACING.md, padding: SPACING.md },
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.compact,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

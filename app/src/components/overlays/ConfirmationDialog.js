@@ -1,0 +1,59 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../hooks/useTheme';
+import AppText from '../AppText';
+import Button from '../Button';
+
+/** Asks before a destructive action. */
+export default function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onRespond,
+}) {
+  const styles = useStyles();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={() => onRespond(false)}
+    >
+      <View aria-modal style={styles.scrim}>
+        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="subheading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary" style={styles.message}>
+            {message}
+          </AppText>
+          <Button variant="destructive" label={confirmLabel} onPress={() => onRespond(true)} />
+          <Button variant="neutral" label={cancelLabel} onPress={() => onRespond(false)} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.sm, padding: SPACING.lg },
+  message: { marginBottom: SPACING.sm },
+}));

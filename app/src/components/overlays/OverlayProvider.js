@@ -1,0 +1,59 @@
+import { Fragment, useCallback, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { OverlaysContext } from '../../hooks/useOverlays';
+import ConfirmationDialog from './ConfirmationDialog';
+import { SheetStateContext } from './Sheet';
+import Snackbar from './Snackbar';
+
+/** Renders the one open sheet, dialog and snackbar above `children`. */
+export default function OverlayProvider({ children }) {
+  const [sheet, setSheet] = useState(null);
+  const [dialog, setDialog] = useState(null);
+  const [snackbar, setSnackbar] = useState(null);
+  const isSheetOpen = sheet?.isOpen ?? false;
+
+  const overlays = useMemo(
+    () => ({
+      openSheet(element) {
+        Keyboard.dismiss();
+        setSnackbar(null);
+        setSheet((current) => ({ element, key: (current?.key ?? 0) + 1, isOpen: true }));
+      },
+      closeSheet() {
+        Keyboard.dismiss();
+        setSheet((current) => current && { ...current, isOpen: false });
+      },
+      showSnackbar: setSnackbar,
+      /** Resolves to true when the user confirms. */
+      requestConfirmation: (content) => new Promise((resolve) => setDialog({ content, resolve })),
+    }),
+    [],
+  );
+  const sheetState = useMemo(
+    () => ({ isOpen: isSheetOpen, unmountSheet: () => setSheet(null) }),
+    [isSheetOpen],
+  );
+  const dismissSnackbar = useCallback(() => setSnackbar(null), []);
+
+  function handleDialogResponse(isConfirmed) {
+    setDialog(null);
+    dialog.resolve(isConfirmed);
+  }
+
+  return (
+    <OverlaysContext value={overlays}>
+      <View aria-hidden={isSheetOpen} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      <SheetStateContext value={sheetState}>
+        {sheet && <Fragment key={sheet.key}>{sheet.element}</Fragment>}
+      </SheetStateContext>
+      {snackbar && <Snackbar content={snackbar} onDismiss={dismissSnackbar} />}
+      {dialog && <ConfirmationDialog {...dialog.content} onRespond={handleDialogResponse} />}
+    </OverlaysContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

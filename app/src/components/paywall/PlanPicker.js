@@ -1,0 +1,37 @@
+import { ActivityIndicator } from 'react-native';
+import Banner from '../Banner';
+import FieldRow from '../form/FieldRow';
+import PlanOption from './PlanOption';
+
+/** Shows the result of `usePlans`. */
+export default function PlanPicker({ plansState, selectedPlan, onSelect }) {
+  const { isLoading, plans, errorMessage, reloadPlans } = plansState;
+
+  if (isLoading) return <ActivityIndicator aria-label="Loading plans" size="large" />;
+  if (errorMessage) {
+    return (
+      <Banner tone="danger" message={errorMessage} actionLabel="Try again" onAction={reloadPlans} />
+    );
+  }
+  if (plans.length === 0) {
+    return (
+      <Banner
+        tone="info"
+        icon="information-circle"
+        message="Tideover Pro is not available to buy yet. Everything in the free plan keeps working."
+      />
+    );
+  }
+  return (
+    <FieldRow>
+      {plans.map((plan) => (
+        <PlanOption
+          key={plan.id}
+          plan={plan}
+          isSelected={plan === selectedPlan}
+          onSelect={() => onSelect(plan.id)}
+        />
+      ))}
+    </FieldRow>
+  );
+}

@@ -1,0 +1,32 @@
+import { useForm } from 'react-hook-form';
+import { addCalendarDays } from '../../domain/calendar';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSelector } from '../../hooks/useSelector';
+import { useServices } from '../../hooks/useServices';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import { selectToday } from '../../store/selectors';
+import DateField from '../form/DateField';
+import SubmitButton from '../form/SubmitButton';
+import Sheet from '../overlays/Sheet';
+import { describeBox } from './describeBox';
+
+export default function LateArrivalSheet({ summary: { delivery } }) {
+  const { actions } = useServices();
+  const formatter = useFormatter();
+  const today = useSelector(selectToday);
+  const form = useForm({ defaultValues: { newArrivalDate: addCalendarDays(today, 1) } });
+  const submission = useSheetSubmit(form, (values) => ({
+    undoRecord: actions.postponeArrival(delivery.id, values),
+    message: `Now expected on ${formatter.formatWeekdayDate(values.newArrivalDate)}.`,
+  }));
+
+  return (
+    <Sheet
+      title="When do you expect it?"
+      subtitle={describeBox(delivery, formatter)}
+      footer={<SubmitButton label="Save" submission={submission} />}
+    >
+      <DateField form={form} name="newArrivalDate" label="New arrival date" minimumDate={today} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import { detectRestock } from '../../domain/restock';
+import { createLevelSchema, toInputText } from '../../forms/numberFields';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useReadings } from '../../hooks/useReadings';
+import { useSelector } from '../../hooks/useSelector';
+import { useServices } from '../../hooks/useServices';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import { selectToday } from '../../store/selectors';
+import { roundEstimate } from '../../utils/roundEstimate';
+import Button from '../Button';
+import LevelField from '../dial/LevelField';
+import EmptyState from '../EmptyState';
+import DateField from '../form/DateField';
+import SubmitButton from '../form/SubmitButton';
+import Sheet from '../overlays/Sheet';
+
+const RESTOCK_QUESTIONS = {
+  arrival: {
+    title: 'Did the box arrive?',
+    hint: 'That is well above the estimate. If the new box is part of it, the next cycle starts here.',
+    yesLabel: 'Yes, it arrived',
+  },
+  manualRestock: {
+    title: 'Did you add more?',
+    hint: 'That is well above the estimate. If you topped up, your use is measured again from here. No date moves.',
+    yesLabel: 'Yes, I added more',
+  },
+};
+
+export default function LevelSheet({ summary }) {
+  const { delivery, forecast } = summary;
+  const { actions, device } = useServices();
+  const { formatQuantity } = useFormatter();
+  const today = useSelector(selectToday);
+  const readings = useReadings(delivery.id);
+  const [isBackdated, setIsBackdated] = useState(false);
+  const [askedRestockKind, setAskedRestockKind] = useState(null);
+  const estimate = forecast?.estimatedRemaining;
+  const initialLevel = forecast ? roundEstimate(estimate) : delivery.packageQty;
+
+  const form = useSchemaForm(
+    () => z.object({ remaining: createLevelSchema(device.locale), date: z.string() }),
+    {
+      defaultValues: {
+        remaining: toInputText(initialLevel, device.locale.decimalSeparator),
+        date: today,
+      },
+    },
+  );
+
+  function toReading(values) {
+    const date = isBackdated ? values.date : today;
+    const confirmedEstimate =
+      Boolean(forecast) && date === today && values.remaining === initialLevel;
+    // The unrounded estimate is saved, or slow use would never show in the readings.
+    return { date, confirmedEstimate, remaining: confirmedEstimate ? estimate : values.remaining };
+  }
+
+  const submission = useSheetSubmit(form, (values, restockKind = null) => ({
+    undoRecord: actions.recordReading(delivery.id, { ...toReading(values), restockKind }),
+    message: `Recorded ${formatQuantity(values.remaining, delivery.unitLabel)}.`,
+  }));
+
+  function askOrSave(values) {
+    const now = device.clock.now();
+    const restockKind = detectRestock({ delivery, readings, now, ...toReading(values) });
+    return restockKind ? setAskedRestockKind(restockKind) : submission.runAction();
+  }
+
+  if (askedRestockKind) {
+    const { title, hint, yesLabel } = RESTOCK_QUESTIONS[askedRestockKind];
+    return (
+      <Sheet
+        title="How much is left?"
+        subtitle={delivery.name}
+        footer={
+          <>
+            <SubmitButton
+              label={yesLabel}
+              submission={submission}
+              onPress={() => submission.runAction(askedRestockKind)}
+            />
+            <Button variant="neutral" label="No, just save it" onPress={submission.runAction} />
+          </>
+        }
+      >
+        <EmptyState icon="cube-outline" title={title} hint={hint} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title="How much is left?"
+      subtitle={delivery.name}
+      footer={
+        <SubmitButton
+          label="Confirm"
+          submission={submission}
+          onPress={form.handleSubmit(askOrSave)}
+        />
+      }
+    >
+      <LevelField
+        form={form}
+        delivery={delivery}
+        initialLevel={initialLevel}
+        hint={
+          forecast
+            ? `The estimate is ${formatQuantity(initialLevel, delivery.unitLabel)}. If it looks off, drag the dial or tap the number.`
+            : 'Drag the dial or tap the number.'
+        }
+      />
+      {isBackdated ? (
+        <DateField form={form} name="date" label="Date of the reading" maximumDate={today} />
+      ) : (
+        <Button
+          isCompact
+          variant="text"
+          icon="calendar-outline"
+          label="Taken on an earlier day?"
+          onPress={() => setIsBackdated(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

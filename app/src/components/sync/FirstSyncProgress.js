@@ -1,0 +1,37 @@
+import { ActivityIndicator } from 'react-native';
+import { useSelector } from '../../hooks/useSelector';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { selectPulledRowCount, selectSyncStatus } from '../../store/selectors';
+import { formatCount } from '../../utils/formatter';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+
+/** Stands in for an account's data until it has been downloaded to a new device. */
+export default function FirstSyncProgress() {
+  const { sync } = useServices();
+  const { tones } = useTheme();
+  const isOffline = useSelector(selectSyncStatus) === 'offline';
+  const rowCount = useSelector(selectPulledRowCount);
+
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Can’t load your deliveries yet"
+        hint="They are safe in your account, and will appear when you are back online."
+      >
+        <Button label="Try again" onPress={sync.syncNow} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-download-outline"
+      title="Loading your deliveries"
+      hint={rowCount > 0 ? `${formatCount(rowCount, 'record')} so far.` : 'This takes a moment.'}
+    >
+      <ActivityIndicator size="large" color={tones.brand.shape} />
+    </EmptyState>
+  );
+}

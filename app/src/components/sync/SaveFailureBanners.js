@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from '../../hooks/useSelector';
+import { selectHasStorageError, selectRejections } from '../../store/selectors';
+import { formatCount } from '../../utils/formatter';
+import Banner from '../Banner';
+
+/** Reports changes that the device could not store or that the server rejected. */
+export default function SaveFailureBanners() {
+  const navigation = useNavigation();
+  const hasStorageError = useSelector(selectHasStorageError);
+  const rejectionCount = useSelector(selectRejections).length;
+
+  return (
+    <>
+      {hasStorageError && (
+        <Banner
+          tone="danger"
+          message="Tideover can’t save to this phone. Free up some space, and keep the app open while it tries again."
+        />
+      )}
+      {rejectionCount > 0 && (
+        <Banner
+          tone="danger"
+          icon="cloud-offline"
+          message={`${formatCount(rejectionCount, 'change')} couldn’t be saved to your account.`}
+          actionLabel="Review"
+          onAction={() => navigation.navigate('Rejections')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useSelector } from '../../hooks/useSelector';
+import {
+  selectPendingChangeCount,
+  selectRejections,
+  selectSyncStatus,
+} from '../../store/selectors';
+import { formatCount } from '../../utils/formatter';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Row from '../layout/Row';
+
+function describeSyncState({ status, pendingChangeCount, rejectionCount }) {
+  const waitingText = `${formatCount(pendingChangeCount, 'change')} waiting`;
+
+  if (status === 'offline') {
+    const text = pendingChangeCount > 0 ? `Offline, ${waitingText}` : 'Offline';
+    return { icon: 'cloud-offline-outline', text };
+  }
+  if (pendingChangeCount > 0) return { icon: 'cloud-upload-outline', text: waitingText };
+  if (status === 'syncing') return { icon: 'cloud-download-outline', text: 'Syncing' };
+  if (rejectionCount > 0) return { icon: 'cloud-outline', text: 'Partly synced' };
+  return { icon: 'cloud-done-outline', text: 'Synced' };
+}
+
+export default function SyncStatus() {
+  const status = useSelector(selectSyncStatus);
+  const pendingChangeCount = useSelector(selectPendingChangeCount);
+  const rejectionCount = useSelector(selectRejections).length;
+  const { icon, text } = describeSyncState({ status, pendingChangeCount, rejectionCount });
+
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={16} />
+      <AppText variant="footnote" color="textSecondary">
+        {text}
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,153 @@
+import { z } from 'zod';
+import { LIMITS, PATTERNS } from '../constants/limits';
+import { addCalendarDays } from '../domain/calendar';
+import { getInterval } from '../domain/schedule';
+import { isUnitChanged } from '../domain/unit';
+import {
+  createCountSchema,
+  createLevelSchema,
+  createNumberSchema,
+  toInputText,
+} from './numberFields';
+import { createScheduleShape } from './scheduleFields';
+
+const DEFAULT_DAYS_TO_ORDER = 7;
+const DEFAULT_DAYS_TO_ARRIVAL = 10;
+const DAILY_USE_SIGNIFICANT_DIGITS = 6;
+
+const MAX_INTERVAL_COUNTS = {
+  days: LIMITS.maxIntervalDays,
+  weeks: Math.floor(LIMITS.maxIntervalDays / 7),
+  months: LIMITS.maxIntervalMonths,
+};
+
+export function createNewDeliveryValues({ today, locale }) {
+  return {
+    category: null,
+    name: '',
+    packageQty: '',
+    unitLabel: '',
+    remaining: '',
+    usageMode: 'dailyUse',
+    usage: '',
+    usageInNewUnit: '',
+    intervalCount: '30',
+    intervalUnit: 'days',
+    nextProcessDate: addCalendarDays(today, DEFAULT_DAYS_TO_ORDER),
+    nextArrivalDate: addCalendarDays(today, DEFAULT_DAYS_TO_ARRIVAL),
+    pricePerBox: '',
+    currency: locale.currencyCode,
+    retailerUrl: '',
+  };
+}
+
+export function toDeliveryValues({ delivery, locale }) {
+  const toText = (value) => toInputText(value, locale.decimalSeparator);
+  const { assumedDailyUse } = delivery;
+  const interval = getInterval(delivery);
+
+  return {
+    category: delivery.category,
+    name: delivery.name,
+    packageQty: toText(delivery.packageQty),
+    unitLabel: delivery.unitLabel,
+    remaining: '',
+    usageMode: 'dailyUse',
+    usage: assumedDailyUse
+      ? toText(Number(assumedDailyUse.toPrecision(DAILY_USE_SIGNIFICANT_DIGITS)))
+      : '',
+    usageInNewUnit: '',
+    intervalCount: String(interval.count),
+    intervalUnit: interval.unit,
+    nextProcessDate: delivery.nextProcessDate,
+    nextArrivalDate: delivery.nextArrivalDate,
+    pricePerBox: toText(delivery.pricePerBox),
+    currency: delivery.currency,
+    retailerUrl: delivery.retailerUrl ?? '',
+  };
+}
+
+/** A daily use in the old unit means nothing in a new one, so a new unit has its own, empty field. */
+export function getUsageFieldName(hasNewUnit) {
+  return hasNewUnit ? 'usageInNewUnit' : 'usage';
+}
+
+function createTextSchema(maxLength, emptyMessage) {
+  return z
+    .string()
+    .overwrite((text) => text.replace(/[\s\0]+/g, ' ').trim())
+    .min(1, emptyMessage)
+    .max(maxLength, `Enter at most ${maxLength} characters.`);
+}
+
+/** Blank text becomes null; other text must satisfy `schema`. */
+function createOptionalSchema(schema) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}
+
+const retailerUrlMessage = 'Enter a secure link, like https://example.com/account.';
+const retailerUrlSchema = z
+  .string()
+  .overwrite((text) =>
+    /^[a-z]+:\/\//i.test(text) ? text.replace(/^https/i, 'https') : `https://${text}`,
+  )
+  .regex(PATTERNS.retailerUrl, retailerUrlMessage)
+  .regex(/^https:\/\/[^/?#:]+\.[^/?#]/, retailerUrlMessage)
+  .max(LIMITS.maxRetailerUrlLength, `Enter at most ${LIMITS.maxRetailerUrlLength} characters.`);
+
+/** The schema of the editor's `values`. `delivery` is undefined for a new delivery. */
+export function createDeliverySchema({ values, delivery, locale }) {
+  const hasNewUnit = Boolean(delivery) && isUnitChanged(delivery, values.unitLabel);
+  const usageFieldName = getUsageFieldName(hasNewUnit);
+
+  const shape = {
+    name: createTextSchema(LIMITS.maxNameLength, 'Enter a name, like Coffee.'),
+    packageQty: createNumberSchema({
+      locale,
+      message: 'Enter a number above 0.',
+      maximum: LIMITS.maxPackageQty,
+    }),
+    unitLabel: createTextSchema(LIMITS.maxUnitLabelLength, 'Enter a unit, like g or tablets.'),
+    ...((!delivery || hasNewUnit) && { remaining: createLevelSchema(locale) }),
+    [usageFieldName]: createOptionalSchema(
+      createNumberSchema({
+        locale,
+        message: 'Enter a number above 0, or leave it empty.',
+        maximum: LIMITS.maxDailyUse,
+      }),
+    ),
+    intervalCount: createCountSchema(locale, MAX_INTERVAL_COUNTS[values.intervalUnit]),
+    ...createScheduleShape(values),
+    pricePerBox: createNumberSchema({
+      locale,
+      message: 'Enter the price as a number, 0 or more.',
+      maximum: LIMITS.maxPricePerBox,
+      allowsZero: true,
+    }),
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(PATTERNS.currency, 'Enter a 3-letter code, like USD.'),
+    retailerUrl: createOptionalSchema(retailerUrlSchema),
+  };
+
+  function computeDailyUse(usage, packageQty) {
+    if (usage === null) return null;
+    if (values.usageMode === 'daysPerBox') return packageQty / usage;
+    // A learned rate is shown rounded; while its text is unchanged, it keeps all of its digits.
+    const isUnchanged =
+      delivery && !hasNewUnit && values.usage === toDeliveryValues({ delivery, locale }).usage;
+    return isUnchanged ? delivery.assumedDailyUse : usage;
+  }
+
+  return z.object(shape).transform(({ [usageFieldName]: usage, intervalCount, ...fields }) => ({
+    ...fields,
+    category: values.category,
+    interval: { count: intervalCount, unit: values.intervalUnit },
+    assumedDailyUse: computeDailyUse(usage, fields.packageQty),
+  }));
+}
