@@ -16,6 +16,11 @@ describe('computeCadenceFit', () => {
     expect(computeCadenceFit(createSummary({ levels: createLevels(dailyRate) }))).toEqual(expected);
   });
 
+  it('rounds a saving below the minor unit to 0 and not to -0', () => {
+    const summary = createSummary({ levels: createLevels(0.7), pricePerBox: 0.01 });
+    expect(computeCadenceFit(summary).monthlyCostChange).toBe(0);
+  });
+
   it('compares with the cost of a calendar-month plan', () => {
     const summary = createSummary({
       levels: createLevels(0.5),

@@ -100,6 +100,10 @@ describe('follow-ups', () => {
     expect(listPlan([{ levels: { [now]: 60 } }], { ...BACKGROUND, now })[0]).toBe(expected);
   });
 
+  it('times the reading reminder by the later reminder once the reminder has passed', () => {
+    expect(listPlan([{}], { ...BACKGROUND, now: '03-07' })[0]).toBe('readingReminder 03-18');
+  });
+
   it('asks for no reading of a read-only delivery', () => {
     const readOnly = { ...JUNE_ORDER, levels: { '03-01': 200 } };
     expect(listPlan([{}, {}, {}, readOnly], BACKGROUND).join()).not.toContain('readingReminder');

@@ -140,6 +140,10 @@ describe('recordArrival', () => {
     expect(logArrival({ assumedDailyUse: 0.5 }, '2027-03-01').delivery.assumedDailyUse).toBe(0.5);
   });
 
+  it('refuses a negative remainingBeforeArrival', () => {
+    expect(() => logArrival({}, '2027-03-01', { remainingBeforeArrival: -1 })).toThrow('0 or more');
+  });
+
   it('refuses a future date', () => {
     expect(() => logArrival({}, '2027-03-11')).toThrow('Choose today or an earlier date.');
   });
@@ -162,6 +166,15 @@ describe('an arrival on 1 March that is logged on 5 March', () => {
       dailyRate: 2,
       estimatedRemaining: 34,
     });
+  });
+
+  it('takes a low later reading for fast use when only the box can explain it', () => {
+    expect(getLateForecast({ '02-20': 0, '03-05': 10 }).dailyRate).toBe(5);
+  });
+
+  it('keeps a later reading of a box that is nearly used up', () => {
+    const forecast = getLateForecast({ '02-20': 0, '03-05': 3 }, { assumedDailyUse: 7 });
+    expect(forecast.estimatedRemaining).toBe(3);
   });
 
   it('leaves out a later reading that omits the box', () => {
