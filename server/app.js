@@ -1,7 +1,6 @@
 import cors from 'cors';
-import express, { json } from 'express';
-import helmet from 'helmet';
-import { LIMITS } from './config/limits.js';
+import express from 'express';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/error-handler.js';
 import { createRequestLogger } from './middleware/request-logger.js';
 import { createAccountRouter } from './routes/account.js';
@@ -35,18 +34,19 @@ export function createApp(options) {
   const app = express();
   app.set('trust proxy', trustProxy);
   // API responses are never cached, so an ETag would only cost a hash of each body.
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
 
   app.use(createRequestLogger(logger));
-  app.use(helmet());
+  // Helmet's other headers concern documents, so only the HTML pages send them.
+  app.use(strictTransportSecurity(), xContentTypeOptions());
   if (corsOrigins) app.use(cors({ origin: corsOrigins, exposedHeaders: ['Retry-After'] }));
-  app.use(json({ limit: LIMITS.requestBytes }));
 
-  app.use('/sync', createSyncRouter(services));
-  app.use('/auth', createAuthRouter(services));
-  app.use('/account', createAccountRouter(services));
-  app.use('/export', createExportRouter(services));
-  app.use('/health', createHealthRouter(services));
+  app.use(createSyncRouter(services));
+  app.use(createAuthRouter(services));
+  app.use(createAccountRouter(services));
+  app.use(createExportRouter(services));
+  app.use(createHealthRouter(services));
   app.use(createPagesRouter(operator));
 
   app.use(rejectUnknownRoute);

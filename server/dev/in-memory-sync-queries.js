@@ -79,7 +79,8 @@ export function createInMemorySyncQueries(accounts) {
         .concat({ version: user.version, op: 'upsert', table: 'users', payload: user })
         .filter(({ version }) => version > sinceVersion)
         .sort((first, second) => first.version - second.version)
-        .slice(0, limit);
+        .slice(0, limit)
+        .map(({ payload, ...change }) => ({ ...change, payloadJson: JSON.stringify(payload) }));
     },
   };
 }

@@ -1,13 +1,11 @@
-import morgan from 'morgan';
-
-// No header, query string or body is logged: they can hold a token, a password or a code.
-function formatRequest(tokens, request, response) {
-  const [path] = request.originalUrl.split('?');
-  const status = tokens.status(request, response) ?? '-';
-  const durationMs = tokens['response-time'](request, response, 1) ?? '-';
-  return `${request.method} ${path} ${status} ${durationMs} ms`;
-}
-
+/** Logs no header, query string or body: they can hold a token, a password or a code. */
 export function createRequestLogger(logger) {
-  return morgan(formatRequest, { stream: { write: (line) => logger.info(line.trimEnd()) } });
+  return ({ method, path }, response, next) => {
+    const startTime = performance.now();
+    response.on('close', () => {
+      const status = response.writableEnded ? response.statusCode : 'aborted';
+      logger.info(`${method} ${path} ${status} ${(performance.now() - startTime).toFixed(1)} ms`);
+    });
+    next();
+  };
 }

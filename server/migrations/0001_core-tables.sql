@@ -57,11 +57,21 @@ CREATE TABLE readings (
   remaining double precision NOT NULL,
   confirmed_estimate boolean NOT NULL,
   updated_at timestamptz NOT NULL,
-  PRIMARY KEY (user_id, id),
-  FOREIGN KEY (user_id, delivery_id) REFERENCES deliveries ON DELETE CASCADE
+  PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON readings (user_id, version);
 CREATE INDEX ON readings (user_id, delivery_id);
+
+-- The cascade of a foreign key, without its lookup for every inserted reading. A push checks each
+-- delivery once, under the user's lock.
+CREATE FUNCTION delete_delivery_readings() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM readings WHERE user_id = OLD.user_id AND delivery_id = OLD.id;
+  RETURN NULL;
+END;
+$$;
+CREATE TRIGGER delete_delivery_readings AFTER DELETE ON deliveries
+  FOR EACH ROW EXECUTE FUNCTION delete_delivery_readings();
 
 CREATE TABLE ledger_entries (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

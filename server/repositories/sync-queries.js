@@ -3,7 +3,8 @@ import { TABLES } from './tables.js';
 
 function buildUpsertSelection(table, userColumn) {
   const { name, jsonExpression } = TABLES[table];
-  return `(SELECT version, 'upsert' AS op, '${table}' AS "table", ${jsonExpression} AS payload
+  return `(SELECT version, 'upsert' AS op, '${table}' AS "table",
+                  ${jsonExpression}::text AS "payloadJson"
            FROM ${name} WHERE ${userColumn} = $1 AND version > $2 ORDER BY version LIMIT $3)`;
 }
 
@@ -13,7 +14,7 @@ const LIST_CHANGES = `
   UNION ALL
   ${ROW_TABLES.map((table) => buildUpsertSelection(table, 'user_id')).join(' UNION ALL ')}
   UNION ALL
-  (SELECT version, 'delete', table_name, json_build_object('id', id)
+  (SELECT version, 'delete', table_name, json_build_object('id', id)::text
    FROM tombstones WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT $3)
   ORDER BY version LIMIT $3`;
 
@@ -30,11 +31,17 @@ export function createSyncQueries(connection) {
       const { name, jsonExpression } = TABLES[table];
       const { rows } = await connection.query({
         name: `find_${name}`,
-        text: `SELECT id, ${jsonExpression} AS payload FROM ${name}
-               WHERE user_id = $1 AND id = ANY($2)
-               UNION ALL
-               SELECT id, NULL FROM tombstones
-               WHERE user_id = $1 AND id = ANY($2) AND table_name = $3`,
+        // The lateral join makes one key lookup for each id. With `id = ANY($2)` the planner
+        // assumes an average account, and compares every row of a large one with every id.
+        text: `SELECT requested_id AS id, payload
+               FROM unnest($2::uuid[]) AS requested_id, LATERAL (
+                 SELECT ${jsonExpression} AS payload FROM ${name}
+                 WHERE user_id = $1 AND id = requested_id
+                 UNION ALL
+                 SELECT NULL FROM tombstones
+                 WHERE user_id = $1 AND id = requested_id AND table_name = $3
+                 LIMIT 1
+               ) AS stored`,
         values: [userId, ids, table],
       });
       const rowsById = new Map();
@@ -119,7 +126,7 @@ export function createSyncQueries(connection) {
       });
     },
 
-    /** Returns up to `limit` of `{ version, op, table, payload }`, in version order. */
+    /** Returns up to `limit` of `{ version, op, table, payloadJson }`, in version order. */
     async listChanges(userId, sinceVersion, limit) {
       const { rows } = await connection.query({
         name: 'list_changes',

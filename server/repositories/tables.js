@@ -5,11 +5,11 @@ function toColumnName(field) {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-function buildJsonPair([field, type]) {
+function buildSelectItem([field, type]) {
   const column = toColumnName(field);
   return type === 'timestamptz'
-    ? `'${field}', to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : `'${field}', ${column}`;
+    ? `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${field}"`
+    : `${column} AS "${field}"`;
 }
 
 /** Returns the SQL fragments that convert a table's rows from and to JSON. */
@@ -18,12 +18,13 @@ function defineTable(name, fieldTypes) {
   // A write takes user_id from the session, never from the row.
   const writableFields = fields.filter(([field]) => field !== 'userId');
   const columns = writableFields.map(([field]) => toColumnName(field));
+  const selectList = fields.map(buildSelectItem).join(', ');
   return {
     name,
     columnList: columns.join(', '),
     excludedList: columns.map((column) => `excluded.${column}`).join(', '),
     recordDefinition: writableFields.map(([field, type]) => `"${field}" ${type}`).join(', '),
-    jsonExpression: `json_build_object(${fields.map(buildJsonPair).join(', ')})`,
+    jsonExpression: `(SELECT row_to_json(fields) FROM (SELECT ${selectList}) AS fields)`,
   };
 }
 

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { requireSession } from '../middleware/authenticate.js';
+import { parseJsonBody } from '../middleware/json-body.js';
 import { limitByIp } from '../middleware/rate-limit.js';
 import {
   codeRequestSchema,
@@ -15,28 +16,28 @@ export function createAuthRouter(services) {
   const limitRequests = limitByIp(services, 'authRequestsByIp');
   const router = Router();
 
-  router.post('/signup', limitRequests, async (request, response) => {
+  router.post('/auth/signup', limitRequests, parseJsonBody, async (request, response) => {
     const session = await authService.signUp(parseInput(credentialsSchema, request.body));
     sendData(response.status(201), session);
   });
 
-  router.post('/login', limitRequests, async (request, response) => {
+  router.post('/auth/login', limitRequests, parseJsonBody, async (request, response) => {
     const credentials = parseInput(loginRequestSchema, request.body);
     sendData(response, await authService.signInWithPassword(credentials));
   });
 
-  router.post('/code/request', limitRequests, async (request, response) => {
+  router.post('/auth/code/request', limitRequests, parseJsonBody, async (request, response) => {
     const { email } = parseInput(codeRequestSchema, request.body);
     await signInCodeService.sendCode(email);
     sendData(response);
   });
 
-  router.post('/code/verify', limitRequests, async (request, response) => {
+  router.post('/auth/code/verify', limitRequests, parseJsonBody, async (request, response) => {
     const verification = parseInput(codeVerificationSchema, request.body);
     sendData(response, await authService.signInWithCode(verification));
   });
 
-  router.post('/logout', requireSession(services), async (_request, response) => {
+  router.post('/auth/logout', requireSession(services), async (_request, response) => {
     await sessionService.deleteSession(response.locals.session);
     sendData(response);
   });

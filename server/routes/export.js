@@ -5,10 +5,10 @@ import { streamData } from './responses.js';
 
 export function createExportRouter(services) {
   const { exportService } = services;
+  const guards = [requireSession(services), limitByUser(services, 'accountRequestsByUser')];
   const router = Router();
-  router.use(requireSession(services), limitByUser(services, 'accountRequestsByUser'));
 
-  router.get('/', async (_request, response) => {
+  router.get('/export', guards, async (_request, response) => {
     await streamData(response, await exportService.exportAccount(response.locals.session.userId));
   });
 

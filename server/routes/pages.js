@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { Router } from 'express';
+import helmet from 'helmet';
 import Mustache from 'mustache';
 
 const PAGE_TITLES = {
@@ -17,7 +18,7 @@ export function createPagesRouter(operator) {
   const router = Router();
   for (const [name, title] of Object.entries(PAGE_TITLES)) {
     const html = Mustache.render(layout, { title, operator }, { content: readTemplate(name) });
-    router.get(`/${name}`, (_request, response) => response.send(html));
+    router.get(`/${name}`, helmet(), (_request, response) => response.send(html));
   }
   return router;
 }

@@ -54,6 +54,15 @@ describeOnEachRepository('requests', (context) => {
     assert.match(context.server.logLines.join('\n'), /Private detail/);
   });
 
+  it('sends security headers, with a content security policy on pages', async () => {
+    const apiHeaders = (await sendGet(context, '/health')).headers;
+    const pageHeaders = (await sendGet(context, '/privacy')).headers;
+
+    assert.equal(apiHeaders['x-content-type-options'], 'nosniff');
+    assert.match(apiHeaders['strict-transport-security'], /^max-age=/);
+    assert.match(pageHeaders['content-security-policy'], /default-src 'self'/);
+  });
+
   it("forbids caching of a user's data", async () => {
     const client = await context.api.signUp();
 

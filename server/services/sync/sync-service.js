@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { operationSchema } from '../../schemas/sync.js';
 import { describeFirstIssue } from '../../utils/validation.js';
 import { getActiveEntitlement, requireUser, toPublicUser } from '../users.js';
@@ -7,6 +8,8 @@ import { applyRowOperations } from './row-operations.js';
 import { applyUserOperations } from './user-operations.js';
 
 const DEFAULT_PULL_PAGE_SIZE = 1000;
+
+const compiledOperationSchema = z.compile(operationSchema, { strict: true });
 
 export function createSyncService({ repository, clock, pullPageSize = DEFAULT_PULL_PAGE_SIZE }) {
   /** Returns a Map from each of the valid `operations` to its outcome. */
@@ -30,7 +33,7 @@ export function createSyncService({ repository, clock, pullPageSize = DEFAULT_PU
 
   /** Takes unvalidated operations, and returns one result for each, in the same order. */
   async function pushOperations(userId, inputs) {
-    const parseResults = inputs.map((input) => operationSchema.safeParse(input));
+    const parseResults = inputs.map((input) => compiledOperationSchema.safeParse(input));
     const operations = parseResults.filter(({ success }) => success).map(({ data }) => data);
     const outcomes = await applyBatch(userId, operations);
 
@@ -42,21 +45,28 @@ export function createSyncService({ repository, clock, pullPageSize = DEFAULT_PU
     });
   }
 
-  function toPublicChange({ op, table, payload }) {
-    return { op, table, payload: table === 'users' ? toPublicUser(payload, clock.now()) : payload };
+  // Rows stay JSON text from the repository to the response, which saves parsing each of them.
+  function serializeChange({ op, table, payloadJson }) {
+    const publicJson =
+      table === 'users'
+        ? JSON.stringify(toPublicUser(JSON.parse(payloadJson), clock.now()))
+        : payloadJson;
+    return `{"op":"${op}","table":"${table}","payload":${publicJson}}`;
   }
 
-  async function pullChanges(session, cursor) {
-    const sinceVersion = parseCursor(cursor, session);
-    if (sinceVersion === session.syncVersion) return { changes: [], cursor, hasMore: false };
+  /** Returns the JSON text of the API's `PullResult`. */
+  async function pullChanges(session, since) {
+    const sinceVersion = parseCursor(since, session);
+    const changes =
+      sinceVersion === session.syncVersion
+        ? []
+        : await repository.listChanges(session.userId, sinceVersion, pullPageSize + 1);
 
-    const changes = await repository.listChanges(session.userId, sinceVersion, pullPageSize + 1);
     const page = changes.slice(0, pullPageSize);
-    return {
-      changes: page.map(toPublicChange),
-      cursor: formatCursor(session.syncEpoch, page.at(-1)?.version ?? sinceVersion),
-      hasMore: changes.length > pullPageSize,
-    };
+    const changesJson = page.map(serializeChange).join(',');
+    const cursor = formatCursor(session.syncEpoch, page.at(-1)?.version ?? sinceVersion);
+    const hasMore = changes.length > pullPageSize;
+    return `{"changes":[${changesJson}],"cursor":"${cursor}","hasMore":${hasMore}}`;
   }
 
   return { pushOperations, pullChanges };
