@@ -49,7 +49,12 @@ export default defineConfig([
     },
   },
   {
-    files: ['*.js', '{server,scripts,bench,e2e,integration}/**', 'app/plugins/**'],
+    files: [
+      '*.js',
+      '{server,scripts,bench,e2e,integration}/**',
+      'app/plugins/**',
+      '**/*.config.js',
+    ],
     languageOptions: { globals: globals.node, ecmaVersion: 'latest' },
     // The plugin's resolver does not read the `exports` field of Node packages.
     rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] },

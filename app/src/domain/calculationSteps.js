@@ -1,4 +1,4 @@
-import { formatCount } from '../utils/formatter';
+import { appendUnit, formatCount } from '../utils/formatter';
 import { addCalendarDays, countDaysBetween } from './calendar';
 import { MAX_SUPPLY_DAYS } from './forecast';
 import { fitLine } from './leastSquares';
@@ -17,7 +17,7 @@ const CONFIDENCE_ROWS = {
 };
 
 function formatLevel(value, { delivery, formatter }) {
-  return `${formatter.formatPreciseNumber(value)} ${delivery.unitLabel}`;
+  return appendUnit(formatter.formatPreciseNumber(value), delivery.unitLabel);
 }
 
 function listInputRows(inputs) {

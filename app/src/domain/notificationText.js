@@ -11,7 +11,7 @@ const MAX_DIGEST_ORDERS = 3;
 
 const STATUS_TITLES = {
   early: 'next box is early',
-  ok: 'right on time',
+  ok: 'no change needed',
   tight: 'cutting it close',
   short: 'running short',
 };
@@ -32,7 +32,7 @@ function describeRecommendation({ summary, fireDate, formatter }) {
   const { delivery, forecast } = summary;
   const { status, slackDays, bufferDays } = forecast;
   if (status === 'early') return `Push it back by ${describeDayCount(slackDays - bufferDays)}.`;
-  if (status === 'ok') return 'There is nothing to change.';
+  if (status === 'ok') return 'The box arrives in time.';
   if (status === 'tight') return 'It runs out on the day the box arrives.';
   const advice = computeAdvice({ delivery, forecast, bufferDays, today: fireDate });
   if (!advice.shortfallQuantity) return describeShortage(forecast);

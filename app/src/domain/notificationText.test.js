@@ -12,7 +12,7 @@ function listTexts(kind, deliveryOptions, accountOptions) {
 describe('reminder text', () => {
   it.each([
     [30, 'next box is early', 'Push it back by 18 days.'],
-    [12, 'right on time', 'There is nothing to change.'],
+    [12, 'no change needed', 'The box arrives in time.'],
     [10, 'cutting it close', 'It runs out on the day the box arrives.'],
     [7, 'running short', 'It runs out 3 days before arrival. Buy 3 pods to cover the gap.'],
   ])('with %i left says "%s"', (remaining, verdict, action) => {
@@ -93,7 +93,7 @@ describe('digest text', () => {
     expect(listTexts('digest', deliveryOptions, { user })[0]).toEqual({
       title: '4 orders this week',
       body:
-        'Coffee on Mon, Mar 8: right on time. Tea on Mon, Mar 8: keeping this box. ' +
+        'Coffee on Mon, Mar 8: no change needed. Tea on Mon, Mar 8: keeping this box. ' +
         'Razors on Tue, Mar 9: cutting it close. And 1 more.',
     });
   });

@@ -20,7 +20,7 @@ export function describeDayCount(dayCount) {
 export function describeVerdict({ status, slackDays, bufferDays }) {
   if (status === 'early') return `Push back by ${describeDayCount(slackDays - bufferDays)}`;
   if (status === 'short') return `Runs out ${describeDayCount(-slackDays)} before arrival`;
-  return status === 'tight' ? 'Cutting it close' : 'Right on time';
+  return status === 'tight' ? 'Cutting it close' : 'No change needed';
 }
 
 export function describeSlack(slackDays) {

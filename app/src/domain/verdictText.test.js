@@ -16,7 +16,7 @@ describe('describeVerdict', () => {
     [30, 'Push back by 18 days'],
     [13, 'Push back by 1 day'],
     [999, 'Push back by more than a year'],
-    [12, 'Right on time'],
+    [12, 'No change needed'],
     [10, 'Cutting it close'],
     [9, 'Runs out 1 day before arrival'],
     [7, 'Runs out 3 days before arrival'],

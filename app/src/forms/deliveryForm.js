@@ -3,6 +3,7 @@ import { LIMITS, PATTERNS } from '../constants/limits';
 import { addCalendarDays } from '../domain/calendar';
 import { getInterval } from '../domain/schedule';
 import { isUnitChanged } from '../domain/unit';
+import { roundForDisplay, STORED_VALUE_DIGITS } from '../utils/roundForDisplay';
 import {
   createCountSchema,
   createLevelSchema,
@@ -13,7 +14,6 @@ import { createScheduleShape } from './scheduleFields';
 
 const DEFAULT_DAYS_TO_ORDER = 7;
 const DEFAULT_DAYS_TO_ARRIVAL = 10;
-const DAILY_USE_SIGNIFICANT_DIGITS = 6;
 
 const MAX_INTERVAL_COUNTS = {
   days: LIMITS.maxIntervalDays,
@@ -53,9 +53,7 @@ export function toDeliveryValues({ delivery, locale }) {
     unitLabel: delivery.unitLabel,
     remaining: '',
     usageMode: 'dailyUse',
-    usage: assumedDailyUse
-      ? toText(Number(assumedDailyUse.toPrecision(DAILY_USE_SIGNIFICANT_DIGITS)))
-      : '',
+    usage: assumedDailyUse ? toText(roundForDisplay(assumedDailyUse, STORED_VALUE_DIGITS)) : '',
     usageInNewUnit: '',
     intervalCount: String(interval.count),
     intervalUnit: interval.unit,

@@ -1,8 +1,16 @@
-const MIN_TWO_DECIMAL_VALUE = 0.005;
+import pluralize from 'pluralize';
+
+const MIN_TWO_DECIMAL_VALUE = 0.1;
 
 /** Returns '1 day' or '2 days'. */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns '1 tablet' or '2 tablets' for the unit 'tablets'. */
+export function appendUnit(numberText, unitLabel) {
+  const needsSingular = numberText === '1' && /..s$/.test(unitLabel);
+  return `${numberText} ${needsSingular ? pluralize.singular(unitLabel) : unitLabel}`;
 }
 
 /** Returns the display functions for a locale. A date in the year of `today` omits its year. */
@@ -28,8 +36,8 @@ export function createFormatter({ languageTag, today }) {
   }
 
   function formatNumber(value) {
-    const roundsToZero = value > 0 && value < MIN_TWO_DECIMAL_VALUE;
-    const options = roundsToZero ? { maximumSignificantDigits: 2 } : { maximumFractionDigits: 2 };
+    const isSmall = value > 0 && value < MIN_TWO_DECIMAL_VALUE;
+    const options = isSmall ? { maximumSignificantDigits: 2 } : { maximumFractionDigits: 2 };
     return formatValue(Intl.NumberFormat, value, options);
   }
 
@@ -44,7 +52,7 @@ export function createFormatter({ languageTag, today }) {
     formatNumber,
     formatPreciseNumber: (value) =>
       formatValue(Intl.NumberFormat, value, { maximumSignificantDigits: 8 }),
-    formatQuantity: (value, unitLabel) => `${formatNumber(value)} ${unitLabel}`,
+    formatQuantity: (value, unitLabel) => appendUnit(formatNumber(value), unitLabel),
     formatMoney: (amount, currency) =>
       formatValue(Intl.NumberFormat, amount, { style: 'currency', currency }),
   };

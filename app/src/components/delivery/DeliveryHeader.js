@@ -9,6 +9,9 @@ import Row from '../layout/Row';
 import Pill from '../Pill';
 import RejectionFlag from '../sync/RejectionFlag';
 
+// A longer name takes the whole line, and the status goes below it.
+const MAX_SHORT_NAME_LENGTH = 20;
+
 export default function DeliveryHeader({ summary, subtitle }) {
   const { delivery } = summary;
 
@@ -16,7 +19,7 @@ export default function DeliveryHeader({ summary, subtitle }) {
     <Row gap="compact">
       <IconTile icon={getCategoryIcon(delivery.category)} />
       <Row isWrapping gap="xs" style={styles.body}>
-        <Column basis={100}>
+        <Column basis={delivery.name.length > MAX_SHORT_NAME_LENGTH ? 220 : 100}>
           <AppText variant="bodyStrong">{delivery.name}</AppText>
           <Caption>{subtitle}</Caption>
           <RejectionFlag rowId={delivery.id} />

@@ -1,5 +1,5 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import { roundEstimate } from '../../utils/roundEstimate';
+import { roundForDisplay } from '../../utils/roundForDisplay';
 import DeliveryHeader from './DeliveryHeader';
 import Verdict from './Verdict';
 
@@ -11,7 +11,7 @@ export default function DeliveryOverview({ summary, headingVariant }) {
   function describeLevel() {
     if (!forecast) return 'Level unknown';
     if (forecast.estimatedRemaining === 0) return 'Probably none left';
-    return `About ${formatQuantity(roundEstimate(forecast.estimatedRemaining), delivery.unitLabel)} left`;
+    return `About ${formatQuantity(roundForDisplay(forecast.estimatedRemaining), delivery.unitLabel)} left`;
   }
 
   return (

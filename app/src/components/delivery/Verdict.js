@@ -1,7 +1,6 @@
 import { getStatusAppearance } from '../../constants/statuses';
 import { describeSlack, describeVerdict } from '../../domain/verdictText';
 import AppText from '../AppText';
-import Caption from '../Caption';
 import Column from '../layout/Column';
 import Timeline from '../timeline/Timeline';
 
@@ -10,7 +9,7 @@ export default function Verdict({ summary, headingVariant = 'subheading' }) {
   const { delivery, forecast, phase } = summary;
   const { tone } = getStatusAppearance(summary);
 
-  if (!forecast) return <Caption>Record how much is left to get a verdict.</Caption>;
+  if (!forecast) return null;
   if (phase === 'paused') {
     return <Timeline runOutDate={forecast.runOutDate} arrivalDate={null} tone={tone} />;
   }

@@ -12,7 +12,7 @@ export default function ReadingRow({ summary: { delivery, isReadOnly }, reading 
   const details = [
     `${formatWeekdayDate(toCalendarDate(reading.takenAt))}, ${formatTime(reading.takenAt)}`,
     reading.confirmedEstimate && 'confirmed estimate',
-    reading.takenAt < delivery.restockAt && 'earlier cycle',
+    reading.takenAt < delivery.restockAt && 'before the last refill',
   ];
 
   function openCorrection() {

@@ -53,5 +53,5 @@ export default function LedgerEntryRow({ entry }) {
 }
 
 const styles = StyleSheet.create({
-  trailing: { marginRight: -SPACING.compact },
+  trailing: { marginLeft: 'auto', marginRight: -SPACING.compact },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { computeMonthlyCommitment, summarizeLedger } from '../../domain/ledger';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
 import { selectDeliveries } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import AppText from '../AppText';
 import Caption from '../Caption';
 import Card from '../Card';
@@ -33,6 +33,7 @@ function TotalCard({ kind, totals, caption }) {
 
 /** The monthly commitment, and the totals of `entries` over all time. */
 export default function LedgerSummary({ entries }) {
+  const { formatQuantity } = useFormatter();
   const deliveries = useSelector(selectDeliveries);
   const activeDeliveryCount = deliveries.filter((delivery) => !delivery.pausedAt).length;
   const { skipCount, skipTotals, deferralCount, deferredDayCount, deferralTotals } =
@@ -52,19 +53,15 @@ export default function LedgerSummary({ entries }) {
           />
         </Column>
         <AppText variant="bodyStrong" color="onFill">
-          {formatCount(activeDeliveryCount, 'active delivery', 'active deliveries')}
+          {formatQuantity(activeDeliveryCount, 'active deliveries')}
         </AppText>
       </HeroCard>
       <Row isWrapping gap="compact" style={styles.totals}>
-        <TotalCard
-          kind="skip"
-          totals={skipTotals}
-          caption={formatCount(skipCount, 'box', 'boxes')}
-        />
+        <TotalCard kind="skip" totals={skipTotals} caption={formatQuantity(skipCount, 'boxes')} />
         <TotalCard
           kind="defer"
           totals={deferralTotals}
-          caption={`${formatCount(deferralCount, 'time')}, ${formatCount(deferredDayCount, 'day')}`}
+          caption={`${formatQuantity(deferralCount, 'times')}, ${formatQuantity(deferredDayCount, 'days')}`}
         />
       </Row>
     </>

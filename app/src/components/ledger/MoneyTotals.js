@@ -12,17 +12,14 @@ export default function MoneyTotals({ totals, variant = 'figure', color }) {
   const { formatMoney } = useFormatter();
   const usedCurrency = useSelector((state) => selectDeliveries(state)[0]?.currency);
   const zeroTotal = { amount: 0, currency: usedCurrency ?? locale.currencyCode };
+  const texts = (totals.length > 0 ? totals : [zeroTotal]).map(({ amount, currency }) =>
+    formatMoney(amount, currency),
+  );
+  const fitsLargeText = texts.length === 1 && texts[0].length <= MAX_LARGE_TEXT_LENGTH;
 
-  return (totals.length > 0 ? totals : [zeroTotal]).map(({ amount, currency }) => {
-    const text = formatMoney(amount, currency);
-    return (
-      <AppText
-        key={currency}
-        variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'subheading' : variant}
-        color={color}
-      >
-        {text}
-      </AppText>
-    );
-  });
+  return texts.map((text) => (
+    <AppText key={text} variant={fitsLargeText ? variant : 'subheading'} color={color}>
+      {text}
+    </AppText>
+  ));
 }

@@ -7,7 +7,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
 import { createStyleHook } from '../../hooks/useTheme';
 import { selectShelfSummaries } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import AppText from '../AppText';
 import Button from '../Button';
 import Caption from '../Caption';
@@ -21,14 +20,14 @@ const INITIAL_SHARE_COUNT = 5;
 
 function Share({ share: { delivery, dayCount, amount }, totalDayCount }) {
   const styles = useStyles();
-  const { formatMoney } = useFormatter();
+  const { formatMoney, formatQuantity } = useFormatter();
 
   return (
     <Column accessible gap="xs">
       <Row isJustified isWrapping gap="xs">
         <AppText variant="label">{delivery.name}</AppText>
         <Caption>
-          {formatCount(dayCount, 'day')} · {formatMoney(amount, delivery.currency)}
+          {formatQuantity(dayCount, 'days')} · {formatMoney(amount, delivery.currency)}
         </Caption>
       </Row>
       <View style={styles.track}>
@@ -40,6 +39,7 @@ function Share({ share: { delivery, dayCount, amount }, totalDayCount }) {
 
 export default function PileUpCard() {
   const styles = useStyles();
+  const { formatQuantity } = useFormatter();
   const { dayCount, totals, shares } = computePileUp(useSelector(selectShelfSummaries));
   const [visibleShareCount, setVisibleShareCount] = useState(INITIAL_SHARE_COUNT);
 
@@ -48,7 +48,7 @@ export default function PileUpCard() {
       <ListRow {...PAID_FEATURES.pileUp} />
       <Column gap="compact" style={styles.body}>
         <Row isJustified isWrapping style={styles.totals}>
-          <AppText variant="figure">{formatCount(dayCount, 'day')}</AppText>
+          <AppText variant="figure">{formatQuantity(dayCount, 'days')}</AppText>
           <Column>
             <MoneyTotals totals={totals} />
           </Column>

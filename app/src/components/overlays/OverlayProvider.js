@@ -3,13 +3,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlaysContext } from '../../hooks/useOverlays';
 import ConfirmationDialog from './ConfirmationDialog';
 import { SheetStateContext } from './Sheet';
-import Snackbar from './Snackbar';
+import Snackbar, { SnackbarInsetContext } from './Snackbar';
 
 /** Renders the one open sheet, dialog and snackbar above `children`. */
 export default function OverlayProvider({ children }) {
   const [sheet, setSheet] = useState(null);
   const [dialog, setDialog] = useState(null);
   const [snackbar, setSnackbar] = useState(null);
+  const [snackbarInset, setSnackbarInset] = useState(0);
   const isSheetOpen = sheet?.isOpen ?? false;
 
   const overlays = useMemo(
@@ -43,12 +44,14 @@ export default function OverlayProvider({ children }) {
   return (
     <OverlaysContext value={overlays}>
       <View aria-hidden={isSheetOpen} collapsable={false} style={styles.content}>
-        {children}
+        <SnackbarInsetContext value={snackbar ? snackbarInset : 0}>{children}</SnackbarInsetContext>
       </View>
       <SheetStateContext value={sheetState}>
         {sheet && <Fragment key={sheet.key}>{sheet.element}</Fragment>}
       </SheetStateContext>
-      {snackbar && <Snackbar content={snackbar} onDismiss={dismissSnackbar} />}
+      {snackbar && (
+        <Snackbar content={snackbar} onInsetChange={setSnackbarInset} onDismiss={dismissSnackbar} />
+      )}
       {dialog && <ConfirmationDialog {...dialog.content} onRespond={handleDialogResponse} />}
     </OverlaysContext>
   );

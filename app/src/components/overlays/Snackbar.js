@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { createContext, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
@@ -11,7 +11,10 @@ const DURATION_MS = 8000;
 // Clears the tab bar, and a screen's footer.
 const BOTTOM_OFFSET = 80;
 
-export default function Snackbar({ content, onDismiss }) {
+/** How far a floating button must rise to clear the snackbar; 0 when there is none. */
+export const SnackbarInsetContext = createContext(0);
+
+export default function Snackbar({ content, onInsetChange, onDismiss }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(content.message);
@@ -27,7 +30,10 @@ export default function Snackbar({ content, onDismiss }) {
   }
 
   return (
-    <View style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      onLayout={(event) => onInsetChange(event.nativeEvent.layout.height + SPACING.md)}
+      style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <AppText variant="caption" color="inverseText" style={styles.message}>
         {content.message}
       </AppText>

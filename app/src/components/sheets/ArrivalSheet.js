@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { prefillArrival } from '../../domain/restock';
+import { advanceSchedule } from '../../domain/schedule';
 import { createLevelSchema, toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReadings } from '../../hooks/useReadings';
@@ -11,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { selectToday } from '../../store/selectors';
 import { parseDecimal } from '../../utils/parseDecimal';
-import { roundEstimate } from '../../utils/roundEstimate';
+import { roundForDisplay } from '../../utils/roundForDisplay';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -49,7 +50,7 @@ export default function ArrivalSheet({ summary }) {
 
   function computePrefill(arrivalDate) {
     const prefill = prefillArrival({ delivery, readings, arrivalDate, now: clock.now() });
-    const shownLevel = roundEstimate(prefill.remainingBeforeArrival);
+    const shownLevel = roundForDisplay(prefill.remainingBeforeArrival);
     return { ...prefill, text: toInputText(shownLevel, locale.decimalSeparator) };
   }
 
@@ -62,7 +63,7 @@ export default function ArrivalSheet({ summary }) {
   const remainingText = useWatch({ control: form.control, name: 'remainingBeforeArrival' });
   const submission = useSheetSubmit(form, (values) => ({
     undoRecord: actions.recordArrival(delivery.id, { ...values, shouldSaveRate }),
-    message: 'Box added to your supply.',
+    message: `Arrival logged. The next box arrives ${formatter.formatDate(advanceSchedule(delivery).nextArrivalDate)}.`,
   }));
 
   function setRemainingText(text) {

@@ -9,7 +9,7 @@ import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { selectToday } from '../../store/selectors';
-import { roundEstimate } from '../../utils/roundEstimate';
+import { roundForDisplay } from '../../utils/roundForDisplay';
 import Button from '../Button';
 import LevelField from '../dial/LevelField';
 import EmptyState from '../EmptyState';
@@ -20,7 +20,7 @@ import Sheet from '../overlays/Sheet';
 const RESTOCK_QUESTIONS = {
   arrival: {
     title: 'Did the box arrive?',
-    hint: 'That is well above the estimate. If the new box is part of it, the next cycle starts here.',
+    hint: 'That is well above the estimate. If the new box is part of it, the dates move on to the next box.',
     yesLabel: 'Yes, it arrived',
   },
   manualRestock: {
@@ -39,7 +39,7 @@ export default function LevelSheet({ summary }) {
   const [isBackdated, setIsBackdated] = useState(false);
   const [askedRestockKind, setAskedRestockKind] = useState(null);
   const estimate = forecast?.estimatedRemaining;
-  const initialLevel = forecast ? roundEstimate(estimate) : delivery.packageQty;
+  const initialLevel = forecast ? roundForDisplay(estimate) : delivery.packageQty;
 
   const form = useSchemaForm(
     () => z.object({ remaining: createLevelSchema(device.locale), date: z.string() }),

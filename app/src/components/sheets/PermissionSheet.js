@@ -28,7 +28,7 @@ export default function PermissionSheet() {
     >
       <EmptyState
         icon="notifications-outline"
-        title="Hear before the order goes through"
+        title="Know before it’s ordered"
         hint="Tideover sends the verdict around 9:00, while there is still time to skip or move the box."
       />
     </Sheet>

@@ -9,7 +9,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useReadings } from '../../hooks/useReadings';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { roundEstimate } from '../../utils/roundEstimate';
+import { roundForDisplay, STORED_VALUE_DIGITS } from '../../utils/roundForDisplay';
 import Button from '../Button';
 import LevelField from '../dial/LevelField';
 import SubmitButton from '../form/SubmitButton';
@@ -28,9 +28,7 @@ export default function ReadingCorrectionSheet({ delivery, reading }) {
   const { formatWeekdayDate } = useFormatter();
   const readings = useReadings(delivery.id);
   const readingId = reading.id;
-  const initialLevel = reading.confirmedEstimate
-    ? roundEstimate(reading.remaining)
-    : reading.remaining;
+  const initialLevel = roundForDisplay(reading.remaining, STORED_VALUE_DIGITS);
   const canDelete = canDeleteReading({ delivery, readings, readingId });
 
   const form = useSchemaForm(() => z.object({ remaining: createLevelSchema(device.locale) }), {
@@ -59,7 +57,7 @@ export default function ReadingCorrectionSheet({ delivery, reading }) {
         hint={
           canDelete
             ? 'Drag the dial or tap the number.'
-            : 'This is the only reading since the last box, so it can be corrected but not deleted.'
+            : 'This is the only reading since the last refill, so it can be corrected but not deleted.'
         }
       />
       <Button
