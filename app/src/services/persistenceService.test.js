@@ -43,14 +43,16 @@ describe('after a failed write', () => {
     expect(app.api.listRows('readings')).toHaveLength(2);
   });
 
-  it('keeps the change through a 401 and the next sign-in', async () => {
+  it('keeps the change through a 401, until a sign-in can save it', async () => {
     const app = await startWithUnsavedReading();
     app.api.setOffline(false);
     app.api.failNextCall('POST /sync', { status: 401, code: 'unauthorized' });
     await app.sync.syncNow();
+    const credentials = { email: 'user@example.com', password: CORRECT_PASSWORD };
+    await expect(app.account.signIn(credentials)).rejects.toThrow('Free up some space');
     app.device.storage.setWritesFailing(false);
 
-    await app.account.signIn({ email: 'user@example.com', password: CORRECT_PASSWORD });
+    await app.account.signIn(credentials);
     await runDueWork();
 
     expect(app.api.listRows('readings')).toHaveLength(2);

@@ -49,6 +49,17 @@ describe('a rejected edit', () => {
     expect(app.select(selectRejections)).toEqual([]);
   });
 
+  it('is retried with an updatedAt after a version that was pulled meanwhile', async () => {
+    const { app, rejectionId } = await startWithRejectedEdit();
+    const payload = createDelivery({ updatedAt: '2030-01-01T00:00:00.000Z' });
+    app.api.writeChange({ table: 'deliveries', payload });
+    await app.sync.syncNow();
+
+    app.actions.retryRejection(rejectionId);
+
+    expect(app.select(selectDeliveries)[0].updatedAt).toBe('2030-01-01T00:00:00.001Z');
+  });
+
   it('reverts to the server’s row when discarded', async () => {
     const { app, rejectionId } = await startWithRejectedEdit();
 

@@ -187,6 +187,21 @@ describe('retry timing', () => {
     expect(listServerLevels(app)).toEqual([30, 12]);
   });
 
+  it('returns to the initial delay after a success', async () => {
+    const app = await startTestServices();
+    app.api.setOffline(true);
+    await app.sync.syncNow();
+    await app.sync.syncNow();
+    app.api.setOffline(false);
+    await app.sync.syncNow();
+    app.api.timeOutNextCall('POST /sync');
+
+    recordReading(app);
+    await app.advanceTime(2000);
+
+    expect(listServerLevels(app)).toEqual([30, 12]);
+  });
+
   it('sends nothing before Retry-After has passed, even on request', async () => {
     const app = await startTestServices();
     app.api.failNextCall('POST /sync', throttle);
