@@ -19,6 +19,7 @@ export default function Toggle({ label, value, onChange }) {
           value={value}
           trackColor={{ true: tones.brand.shape, false: tones.neutral.shape }}
           thumbColor={colors.onFill}
+          activeThumbColor={colors.onFill}
         />
       </View>
     </Touchable>
