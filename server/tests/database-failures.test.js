@@ -85,7 +85,7 @@ describeOnPostgres('a restored database', (context) => {
     await client.pushOperations(operationsAfterBackup);
     ({ cursor } = await client.pullChanges());
 
-    await pool.query('TRUNCATE users CASCADE');
+    await pool.query('DELETE FROM users');
     await runForEachTable(
       (table) => `INSERT INTO ${table} TABLE backup_${table}; DROP TABLE backup_${table}`,
     );

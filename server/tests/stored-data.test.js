@@ -26,7 +26,9 @@ describeOnPostgres('stored data', (context) => {
     return rowsByTable;
   }
 
-  beforeEach(() => context.server.pool.query('TRUNCATE users, sign_in_codes, rate_limits CASCADE'));
+  beforeEach(() =>
+    context.server.pool.query('DELETE FROM users; TRUNCATE sign_in_codes, rate_limits'),
+  );
 
   it('holds the password, the token and the code only as hashes', async () => {
     const { user, token } = await context.api.signUp();
