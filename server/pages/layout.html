@@ -64,7 +64,7 @@
       {{> content}}
       <h2>Contact</h2>
       <p>
-        Tideover is run by {{operator.name}}. Write to
+        You can reach {{operator.name}}, which runs this service, at
         <a href="mailto:{{operator.contact}}">{{operator.contact}}</a>.
       </p>
     </main>

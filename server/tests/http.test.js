@@ -63,6 +63,12 @@ describeOnEachRepository('requests', (context) => {
     assert.match(pageHeaders['content-security-policy'], /default-src 'self'/);
   });
 
+  it('lets an allowed origin read Retry-After', async () => {
+    const { headers } = await sendGet(context, '/health', { Origin: 'https://app.example.com' });
+
+    assert.equal(headers['access-control-expose-headers'], 'Retry-After');
+  });
+
   it("forbids caching of a user's data", async () => {
     const client = await context.api.signUp();
 

@@ -107,6 +107,14 @@ describeOnEachRepository("another user's rows", (context) => {
     assert.deepEqual(await owner.pushOperations([edit]), ['applied']);
   });
 
+  it('are not deleted with a delivery that has the same id', async () => {
+    await client.pushOperations([createUpsert('deliveries', ownerDelivery)]);
+
+    await client.pushOperations([createDelete('deliveries', ownerDelivery)]);
+
+    await assertOwnerUnchanged();
+  });
+
   it('cannot be referenced by a reading, or named through a ledger entry', async () => {
     const outcomes = await client.pushOperations([
       createUpsert('readings', createReading(ownerDelivery)),

@@ -121,6 +121,12 @@ describeOnEachRepository('GET /sync', (context) => {
     );
   });
 
+  it('reports no further page after exactly 1,000 changes', async () => {
+    await Promise.all([500, 500].map(pushReadings));
+
+    assert.equal((await client.pullChanges(cursor)).hasMore, false);
+  });
+
   it('returns 1,001 concurrently pushed changes once each, in two pages', async () => {
     await Promise.all([500, 500, 1].map(pushReadings));
 
