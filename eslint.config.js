@@ -87,6 +87,8 @@ export default defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its destructured parameter, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: APP_TEST_FILES,
     extends: [jestPlugin.configs['flat/recommended']],
