@@ -37,7 +37,7 @@ export function createEmail() {
 }
 
 /** Starts the app's real store and services, signed out, on a device of stand-ins. */
-export async function startClient(server, now) {
+async function startClient(server, now) {
   let isOffline = false;
   const services = createServices({
     ...createSignedOutDevice(server, now),

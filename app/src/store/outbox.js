@@ -31,7 +31,7 @@ export function appendOperations(state, operations) {
 }
 
 /** Returns `fields` together with the visible records that follow from them. */
-export function recomputeRecords(state, fields) {
+function recomputeRecords(state, fields) {
   const records = computeVisibleRecords({ ...state, ...fields });
   return { ...fields, records: reuseReferences(records, state.records) };
 }
