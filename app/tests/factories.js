@@ -54,6 +54,7 @@ export function createDelivery(overrides) {
     status: 'ok',
     pausedAt: null,
     keptProcessDate: null,
+    scheduledTransitDays: null,
     category: null,
     retailerUrl: null,
     createdAt: toInstant('2027-01-01T08:00'),

@@ -66,6 +66,7 @@ export const TABLES = {
     anchorDay: 'integer',
     pausedAt: 'timestamptz',
     keptProcessDate: 'date',
+    scheduledTransitDays: 'integer',
     category: 'text',
     retailerUrl: 'text',
     createdAt: 'timestamptz',

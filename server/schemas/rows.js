@@ -12,6 +12,7 @@ export const EXPORT_FORMAT_VERSION = 1;
 
 const MAX_PRICE = 100_000_000;
 const MAX_DAY_COUNT = 365;
+const DAYS_IN_DATE_RANGE = 36_525;
 
 const deliveryNameSchema = createTextSchema(40);
 const quantitySchema = z.number().positive().max(1_000_000);
@@ -55,6 +56,7 @@ export const deliveryInputSchema = z
     anchorDay: makeNullable(z.int().min(1).max(31)),
     pausedAt: makeNullable(instantSchema),
     keptProcessDate: makeNullable(dateSchema),
+    scheduledTransitDays: makeNullable(z.int().min(0).max(DAYS_IN_DATE_RANGE)),
     category: makeNullable(z.enum(['coffee', 'petFood', 'supplements', 'razors', 'laundry'])),
     retailerUrl: makeNullable(httpsUrlSchema),
     createdAt: instantSchema,

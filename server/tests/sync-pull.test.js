@@ -18,6 +18,7 @@ const OPTIONAL_FIELDS = {
   anchorDay: 31,
   pausedAt: '2027-03-01T23:59:59.999Z',
   keptProcessDate: '2027-03-08',
+  scheduledTransitDays: 2,
   category: 'petFood',
   retailerUrl: 'https://example.com/subscriptions?id=1&name=café',
 };

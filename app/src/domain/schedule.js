@@ -12,9 +12,9 @@ function getDayOfMonth(date) {
   return toLocalDateTime(date).getDate();
 }
 
-/** Returns the days from the processing date to the arrival date. */
-function countTransitDays(delivery) {
-  return countDaysBetween(delivery.nextProcessDate, delivery.nextArrivalDate);
+/** Returns the days from the processing date to the arrival date, without a late box's delay. */
+export function countTransitDays({ scheduledTransitDays, nextProcessDate, nextArrivalDate }) {
+  return scheduledTransitDays ?? countDaysBetween(nextProcessDate, nextArrivalDate);
 }
 
 function createSchedule(delivery, nextProcessDate) {
@@ -52,19 +52,31 @@ export function advanceSchedule(delivery) {
 
 /** Moves the processing date by as many days as the arrival date. */
 export function shiftSchedule(delivery, newArrivalDate) {
-  return createSchedule(delivery, addCalendarDays(newArrivalDate, -countTransitDays(delivery)));
+  const dayCount = countDaysBetween(delivery.nextArrivalDate, newArrivalDate);
+  return {
+    nextProcessDate: addCalendarDays(delivery.nextProcessDate, dayCount),
+    nextArrivalDate: newArrivalDate,
+  };
 }
 
 /** Returns `delivery` on the given dates. A new processing date needs a new decision. */
 export function rescheduleDelivery(delivery, { nextProcessDate, nextArrivalDate }) {
-  if (nextProcessDate === delivery.nextProcessDate) return { ...delivery, nextArrivalDate };
+  const isSameOrder = nextProcessDate === delivery.nextProcessDate;
+  if (isSameOrder && nextArrivalDate === delivery.nextArrivalDate) return delivery;
+  const rescheduled = { ...delivery, nextProcessDate, nextArrivalDate, scheduledTransitDays: null };
+  if (isSameOrder) return rescheduled;
   const anchorDay = delivery.intervalMonths == null ? null : getDayOfMonth(nextProcessDate);
-  return { ...delivery, nextProcessDate, nextArrivalDate, anchorDay, keptProcessDate: null };
+  return { ...rescheduled, anchorDay, keptProcessDate: null };
 }
 
 /** Returns `delivery` in its next cycle, with the same `anchorDay`. */
 export function advanceDelivery(delivery) {
-  return { ...delivery, ...advanceSchedule(delivery), keptProcessDate: null };
+  return {
+    ...delivery,
+    ...advanceSchedule(delivery),
+    keptProcessDate: null,
+    scheduledTransitDays: null,
+  };
 }
 
 /** `unit` is 'days', 'weeks' or 'months'. */

@@ -43,6 +43,7 @@ export function createDelivery({ now, createId }, fields) {
     leadDaysOverride: null,
     pausedAt: null,
     keptProcessDate: null,
+    scheduledTransitDays: null,
     restockAt: now.toISOString(),
     createdAt: now.toISOString(),
   };

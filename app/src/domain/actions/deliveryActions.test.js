@@ -40,6 +40,7 @@ describe('createDelivery', () => {
       leadDaysOverride: null,
       pausedAt: null,
       keptProcessDate: null,
+      scheduledTransitDays: null,
       restockAt: toInstant('2027-03-01T12:00'),
       createdAt: toInstant('2027-03-01T12:00'),
     });

@@ -2,7 +2,7 @@ import { LIMITS } from '../../constants/limits';
 import { UserInputError } from '../../utils/errors';
 import { countDaysBetween } from '../calendar';
 import { computeValueSaved } from '../ledger';
-import { advanceDelivery, rescheduleDelivery, shiftSchedule } from '../schedule';
+import { advanceDelivery, countTransitDays, rescheduleDelivery, shiftSchedule } from '../schedule';
 import { createDeliveryUpsert, createUpsert } from './changes';
 
 function assertLaterArrival(delivery, newArrivalDate) {
@@ -61,10 +61,13 @@ export function moveSchedule({ delivery }, { newArrivalDate }) {
   return [createDeliveryUpsert(shiftDelivery(delivery, newArrivalDate))];
 }
 
-/** Moves only the arrival date, for a box that is late. */
+/** Moves only the arrival date, for a box that is late. Later boxes do not inherit the delay. */
 export function postponeArrival({ delivery }, { newArrivalDate }) {
   assertLaterArrival(delivery, newArrivalDate);
-  return [createDeliveryUpsert({ ...delivery, nextArrivalDate: newArrivalDate })];
+  const scheduledTransitDays = countTransitDays(delivery);
+  return [
+    createDeliveryUpsert({ ...delivery, nextArrivalDate: newArrivalDate, scheduledTransitDays }),
+  ];
 }
 
 export function keepBox({ delivery }) {

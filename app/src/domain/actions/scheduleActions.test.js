@@ -111,11 +111,22 @@ describe('postponeArrival', () => {
     expect(getDates(result)).toEqual(['2027-03-08', '2027-03-14']);
   });
 
-  it('leaves the next order on the plan once the late box arrives', () => {
+  it('keeps the scheduled transit time through a second delay', () => {
+    const lateBox = { nextArrivalDate: '2027-03-14', scheduledTransitDays: 3 };
+    const { delivery } = moveArrival(postponeArrival, '2027-03-16', lateBox);
+    expect(delivery.scheduledTransitDays).toBe(3);
+  });
+
+  it('leaves the next box on the plan once the late box arrives', () => {
     const postponed = moveArrival(postponeArrival, '2027-02-06', MONTH_END_PLAN);
     const input = { arrivalDate: '2027-02-06', remainingBeforeArrival: 0 };
     const { delivery } = applyAction(postponed, recordArrival, input);
-    expect(delivery).toMatchObject({ nextProcessDate: '2027-02-28', anchorDay: 31 });
+    expect(delivery).toMatchObject({
+      nextProcessDate: '2027-02-28',
+      nextArrivalDate: '2027-03-03',
+      anchorDay: 31,
+      scheduledTransitDays: null,
+    });
   });
 });
 

@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE deliveries ADD COLUMN scheduled_transit_days integer;
