@@ -29,8 +29,9 @@ async function backUpAccount(...clients) {
     await repository.deleteUser(user.id);
     await repository.insertUser({ ...user, syncEpoch: randomUUID() });
     for (const session of sessions) await repository.insertSession(session);
-    for (const { table, payload, version } of changes) {
-      if (table !== 'users') await repository.upsertRows(user.id, table, [payload], version - 1);
+    for (const { table, payloadJson, version } of changes) {
+      if (table === 'users') continue;
+      await repository.upsertRows(user.id, table, [JSON.parse(payloadJson)], version - 1);
     }
   };
 }
