@@ -16,6 +16,7 @@ const CSV_COLUMNS = [
 
 // papaparse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+const CSV_CHUNK_SIZE = 200;
 
 function getFileName(now, extension) {
   return `tideover-${toCalendarDate(now)}.${extension}`;
@@ -44,9 +45,20 @@ export function createJsonExport({ user, deliveries, readings, ledgerEntries, no
   return { name: getFileName(now, 'json'), mimeType: 'application/json', content };
 }
 
+function serializeCsv(records) {
+  const options = { columns: CSV_COLUMNS, header: false, escapeFormulae: FORMULA_PATTERN };
+  let text = Papa.unparse([CSV_COLUMNS]);
+  for (let index = 0; index < records.length; index += CSV_CHUNK_SIZE) {
+    const lines = Papa.unparse(records.slice(index, index + CSV_CHUNK_SIZE), options);
+    // papaparse concatenates cell by cell. Unlike `+`, `join` copies, which frees the fragments.
+    text += ['', lines].join('\r\n');
+  }
+  return text;
+}
+
 /** The content is one table, with a byte order mark so that spreadsheets read it as UTF-8. */
 export function createCsvExport({ deliveries, readings, ledgerEntries, now }) {
-  const data = [
+  const records = [
     ...deliveries.map((delivery) => ({ recordType: 'delivery', ...delivery })),
     ...mapReadings({ deliveries, readings }, (reading, { name, unitLabel }) => ({
       recordType: 'reading',
@@ -60,10 +72,9 @@ export function createCsvExport({ deliveries, readings, ledgerEntries, now }) {
       ...entry,
     })),
   ];
-  const table = Papa.unparse({ fields: CSV_COLUMNS, data }, { escapeFormulae: FORMULA_PATTERN });
   return {
     name: getFileName(now, 'csv'),
     mimeType: 'text/csv',
-    content: Papa.BYTE_ORDER_MARK + table,
+    content: Papa.BYTE_ORDER_MARK + serializeCsv(records),
   };
 }

@@ -65,6 +65,12 @@ describe('createCsvExport', () => {
     });
   });
 
+  it('writes one line for each record of a long history', () => {
+    const readings = Array.from({ length: 450 }, () => createReading());
+    const { content } = createCsvExport({ ...createExportAccount(), readings });
+    expect(content.split('\r\n')).toHaveLength(453);
+  });
+
   it.each(['Café, "dark"', 'two\nlines', '猫粮 🐈'])('keeps the name %j in one cell', (name) => {
     expect(parseCsvExport(createExportAccount({ name })).data[0].name).toBe(name);
   });
