@@ -11,6 +11,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'screenshots.js', use: { deviceScaleFactor: 2 } },
+    { name: 'tap-timings', testMatch: 'tap-timings.js', timeout: 600_000 },
   ],
   // The API's address is compiled into the preview, so there is one server at a time.
   workers: 1,

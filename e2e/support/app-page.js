@@ -16,6 +16,10 @@ export class AppPage {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  getBackButton() {
+    return this.page.getByLabel(/back$/).filter({ visible: true });
+  }
+
   getTimeline() {
     return this.page.getByRole('img', { name: 'Timeline' });
   }
@@ -33,7 +37,7 @@ export class AppPage {
   }
 
   goBack() {
-    return this.page.getByLabel(/back$/).filter({ visible: true }).click();
+    return this.getBackButton().click();
   }
 
   waitUntilSynced() {
