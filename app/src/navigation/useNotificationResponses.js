@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import DeliverySheet from '../components/sheets/DeliverySheet';
 import LevelSheet from '../components/sheets/LevelSheet';
 import { useOverlays } from '../hooks/useOverlays';
 import { useServices } from '../hooks/useServices';
@@ -22,7 +23,7 @@ export function useNotificationResponses() {
         }
         navigation.navigate('DeliveryDetail', { deliveryId });
         if (action === 'recordLevel' && !summary.isReadOnly) {
-          openSheet(<LevelSheet summary={summary} />);
+          openSheet(<DeliverySheet deliveryId={deliveryId} SheetComponent={LevelSheet} />);
         }
       }),
     [device, store, navigation, openSheet, closeSheet],

@@ -3,6 +3,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import ArrivalSheet from '../sheets/ArrivalSheet';
 import DecisionSheet from '../sheets/DecisionSheet';
+import DeliverySheet from '../sheets/DeliverySheet';
 import LateArrivalSheet from '../sheets/LateArrivalSheet';
 import LevelSheet from '../sheets/LevelSheet';
 import ResumeSheet from '../sheets/ResumeSheet';
@@ -17,7 +18,10 @@ export function useDeliveryButtons(summary) {
   function createSheetButton(label, SheetComponent, sheetProps) {
     return {
       label,
-      onPress: () => openSheet(<SheetComponent summary={summary} {...sheetProps} />),
+      onPress: () =>
+        openSheet(
+          <DeliverySheet deliveryId={id} SheetComponent={SheetComponent} {...sheetProps} />,
+        ),
     };
   }
 

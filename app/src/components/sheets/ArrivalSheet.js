@@ -22,14 +22,14 @@ import SubmitButton from '../form/SubmitButton';
 import TextField from '../form/TextField';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
-import Sheet from '../overlays/Sheet';
 import Toggle from '../Toggle';
-import { describeBox } from './describeBox';
+import BoxSheet from './BoxSheet';
 
 function NewLevelNotice({ delivery, remainingBeforeArrival }) {
   const { formatNumber, formatQuantity } = useFormatter();
   const { packageQty, unitLabel } = delivery;
 
+  if (Number.isNaN(remainingBeforeArrival)) return null;
   if (remainingBeforeArrival > 0) {
     const sum = `${formatNumber(remainingBeforeArrival)} left + ${formatNumber(packageQty)} new`;
     const total = formatNumber(remainingBeforeArrival + packageQty);
@@ -77,9 +77,9 @@ export default function ArrivalSheet({ summary }) {
   }
 
   return (
-    <Sheet
+    <BoxSheet
       title="Box arrived"
-      subtitle={describeBox(delivery, formatter)}
+      delivery={delivery}
       footer={<SubmitButton label="Confirm" submission={submission} />}
     >
       <DateField
@@ -126,6 +126,6 @@ export default function ArrivalSheet({ summary }) {
           />
         </Row>
       )}
-    </Sheet>
+    </BoxSheet>
   );
 }

@@ -16,9 +16,8 @@ import ChoiceField from '../form/ChoiceField';
 import DateField from '../form/DateField';
 import SubmitButton from '../form/SubmitButton';
 import TextField from '../form/TextField';
-import Sheet from '../overlays/Sheet';
+import BoxSheet from './BoxSheet';
 import DecisionPreview from './DecisionPreview';
-import { describeBox } from './describeBox';
 
 const DECISIONS = {
   skip: { label: 'Skipped', actionName: 'recordSkip' },
@@ -44,7 +43,7 @@ export default function DecisionSheet({ summary, initialKind }) {
   }));
 
   const kindOptions = Object.entries(DECISIONS)
-    .filter(([value]) => value !== 'advance' || canAdvance(summary))
+    .filter(([value]) => value !== 'advance' || value === kind || canAdvance(summary))
     .map(([value, { label }]) => ({ value, label }));
 
   function handleDayCountChange(text) {
@@ -58,9 +57,9 @@ export default function DecisionSheet({ summary, initialKind }) {
   }
 
   return (
-    <Sheet
+    <BoxSheet
       title="What did you change?"
-      subtitle={describeBox(delivery, formatter)}
+      delivery={delivery}
       footer={<SubmitButton label="Save" submission={submission} />}
     >
       <ChoiceField
@@ -89,6 +88,6 @@ export default function DecisionSheet({ summary, initialKind }) {
         {...getArrivalDateRange({ delivery, kind })}
       />
       <DecisionPreview delivery={delivery} newArrivalDate={newArrivalDate} />
-    </Sheet>
+    </BoxSheet>
   );
 }

@@ -7,8 +7,7 @@ import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { selectToday } from '../../store/selectors';
 import DateField from '../form/DateField';
 import SubmitButton from '../form/SubmitButton';
-import Sheet from '../overlays/Sheet';
-import { describeBox } from './describeBox';
+import BoxSheet from './BoxSheet';
 
 export default function LateArrivalSheet({ summary: { delivery } }) {
   const { actions } = useServices();
@@ -21,12 +20,12 @@ export default function LateArrivalSheet({ summary: { delivery } }) {
   }));
 
   return (
-    <Sheet
+    <BoxSheet
       title="When do you expect it?"
-      subtitle={describeBox(delivery, formatter)}
+      delivery={delivery}
       footer={<SubmitButton label="Save" submission={submission} />}
     >
       <DateField form={form} name="newArrivalDate" label="New arrival date" minimumDate={today} />
-    </Sheet>
+    </BoxSheet>
   );
 }

@@ -44,10 +44,12 @@ export default function LevelSheet({ summary }) {
   const form = useSchemaForm(
     () => z.object({ remaining: createLevelSchema(device.locale), date: z.string() }),
     {
-      defaultValues: {
+      // The dial follows the estimate until the user moves it.
+      values: {
         remaining: toInputText(initialLevel, device.locale.decimalSeparator),
         date: today,
       },
+      resetOptions: { keepDirtyValues: true },
     },
   );
 
