@@ -31,6 +31,7 @@ export function createNewDeliveryValues({ today, locale }) {
     usageMode: 'dailyUse',
     usage: '',
     usageInNewUnit: '',
+    daysPerBox: '',
     intervalCount: '30',
     intervalUnit: 'days',
     nextProcessDate: addCalendarDays(today, DEFAULT_DAYS_TO_ORDER),
@@ -55,6 +56,7 @@ export function toDeliveryValues({ delivery, locale }) {
     usageMode: 'dailyUse',
     usage: assumedDailyUse ? toText(roundForDisplay(assumedDailyUse, STORED_VALUE_DIGITS)) : '',
     usageInNewUnit: '',
+    daysPerBox: '',
     intervalCount: String(interval.count),
     intervalUnit: interval.unit,
     nextProcessDate: delivery.nextProcessDate,
@@ -65,8 +67,9 @@ export function toDeliveryValues({ delivery, locale }) {
   };
 }
 
-/** A daily use in the old unit means nothing in a new one, so a new unit has its own, empty field. */
-export function getUsageFieldName(hasNewUnit) {
+/** Each way to give the use has its own field, so that switching between them loses no text. */
+export function getUsageFieldName({ usageMode, hasNewUnit }) {
+  if (usageMode === 'daysPerBox') return 'daysPerBox';
   return hasNewUnit ? 'usageInNewUnit' : 'usage';
 }
 
@@ -99,7 +102,7 @@ const retailerUrlSchema = z
 /** The schema of the editor's `values`. `delivery` is undefined for a new delivery. */
 export function createDeliverySchema({ values, delivery, locale }) {
   const hasNewUnit = Boolean(delivery) && isUnitChanged(delivery, values.unitLabel);
-  const usageFieldName = getUsageFieldName(hasNewUnit);
+  const usageFieldName = getUsageFieldName({ usageMode: values.usageMode, hasNewUnit });
 
   const shape = {
     name: createTextSchema(LIMITS.maxNameLength, 'Enter a name, like Coffee.'),

@@ -9,7 +9,8 @@ const inputFormat = new Intl.NumberFormat('en-US', {
 
 /** Writes `value` as the user would type it, so that `parseDecimal` reads it back. */
 export function toInputText(value, decimalSeparator) {
-  return inputFormat.format(value).replace('.', decimalSeparator);
+  const text = inputFormat.format(value);
+  return decimalSeparator === ',' ? text.replace('.', ',') : text;
 }
 
 /** Parses typed text to a number up to `maximum`. `message` says what to enter. */

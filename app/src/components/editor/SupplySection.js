@@ -23,7 +23,7 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
   const packageQty = parseDecimal(packageText, decimalSeparator);
   const asksForLevel = isNew || hasNewUnit;
   const isOverstocked = asksForLevel && parseDecimal(remainingText, decimalSeparator) > packageQty;
-  const usageFieldName = getUsageFieldName(hasNewUnit);
+  const usageFieldName = getUsageFieldName({ usageMode, hasNewUnit });
   const isDailyUse = usageMode === 'dailyUse';
 
   return (
@@ -52,7 +52,6 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
           name="usageMode"
           label="How to give your use"
           options={USAGE_MODE_OPTIONS}
-          onChange={() => form.setValue(usageFieldName, '', { shouldDirty: true })}
         />
         <TextField
           key={usageFieldName}

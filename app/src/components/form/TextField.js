@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { FONTS, MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '../../constants/theme';
@@ -27,6 +27,10 @@ export default function TextField({
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: registerInput, value, onChange, onBlur } = field;
   const [isFocused, setIsFocused] = useState(false);
+  const { clearErrors } = form;
+
+  // The error of a field that is no longer shown could not be corrected.
+  useEffect(() => () => clearErrors(name), [clearErrors, name]);
 
   const returnKeyProps = nextName && {
     returnKeyType: 'next',
