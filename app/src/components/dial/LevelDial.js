@@ -17,36 +17,38 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export default function LevelDial({ value, valueText, scale, packageQty, onChange, children }) {
   const { haptics } = useServices().device;
   const { width } = useWindowDimensions();
-  const dragTurnRef = useRef(0);
+  // Several gesture events can arrive between two renders, so a drag does not rely on `value`.
+  const dragRef = useRef(null);
   const { step, maximum } = scale;
   const size = Math.min(MAX_DIAL_SIZE, width - 2 * (SPACING.md + MIN_TOUCH_SIZE));
   const fraction = clampNumber(value / maximum, 0, 1);
 
-  function changeValue(nextValue) {
-    if (nextValue === value) return;
+  function changeValue(nextValue, previousValue) {
+    if (nextValue === previousValue) return;
     haptics.playTick();
     onChange(nextValue);
   }
 
   function stepValue(direction) {
-    changeValue(stepLevel({ value, step, direction }));
+    changeValue(stepLevel({ value, step, direction }), value);
   }
 
   function getTouchTurn({ x, y }) {
     return getTurnAtPoint({ x: x - size / 2, y: y - size / 2 });
   }
 
-  function dragToTurn(turn) {
-    dragTurnRef.current = turn;
-    changeValue(snapToStep(clampNumber(turn, 0, 1) * maximum, step));
+  function dragToTurn(turn, previousValue) {
+    dragRef.current = { turn, value: snapToStep(clampNumber(turn, 0, 1) * maximum, step) };
+    changeValue(dragRef.current.value, previousValue);
   }
 
   const panGesture = usePanGesture({
     testID: 'level-dial',
     disableReanimated: true,
     minDistance: 0,
-    onBegin: (event) => dragToTurn(getDragStartTurn(getTouchTurn(event), fraction)),
-    onUpdate: (event) => dragToTurn(unwrapTurn(getTouchTurn(event), dragTurnRef.current)),
+    onBegin: (event) => dragToTurn(getDragStartTurn(getTouchTurn(event), fraction), value),
+    onUpdate: (event) =>
+      dragToTurn(unwrapTurn(getTouchTurn(event), dragRef.current.turn), dragRef.current.value),
   });
 
   return (

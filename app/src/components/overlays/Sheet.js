@@ -60,6 +60,11 @@ export default function Sheet({ title, subtitle, footer, children }) {
     return () => subscription.remove();
   }, [isOpen, closeSheet]);
 
+  // forceClose does nothing before the first layout, so such a sheet still opens.
+  function handleIndexChange(index) {
+    if (index >= 0 && !isOpen) sheetRef.current?.forceClose();
+  }
+
   const footerContent = (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -85,6 +90,7 @@ export default function Sheet({ title, subtitle, footer, children }) {
           footerComponent={Footer}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
+          onChange={handleIndexChange}
           onClose={unmountSheet}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
