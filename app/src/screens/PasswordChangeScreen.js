@@ -24,7 +24,8 @@ export default function PasswordChangeScreen({ navigation }) {
     await account.changePassword(passwords);
     showSnackbar({ message: 'Password saved.' });
     allowLeaving();
-    navigation.goBack();
+    // The user may have left during the request.
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

@@ -39,10 +39,13 @@ export default function PaywallScreen({ navigation, route }) {
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
   const isAtFreeLimit = route.params?.isAtFreeLimit;
 
-  const purchase = useGuardedAction(async () =>
-    setOutcome(await purchases.purchasePlan(selectedPlan.id)),
-  );
-  const restore = useGuardedAction(async () => setOutcome(await purchases.restorePurchases()));
+  async function trackOutcome(request) {
+    setOutcome(null);
+    setOutcome(await request);
+  }
+
+  const purchase = useGuardedAction(() => trackOutcome(purchases.purchasePlan(selectedPlan.id)));
+  const restore = useGuardedAction(() => trackOutcome(purchases.restorePurchases()));
 
   if (isPaid) {
     return (
@@ -73,10 +76,14 @@ export default function PaywallScreen({ navigation, route }) {
       {OUTCOME_MESSAGES[outcome] && (
         <Banner tone="info" icon="information-circle" message={OUTCOME_MESSAGES[outcome]} />
       )}
-      <SubmitButton
-        label={purchase.errorMessage ? 'Try again' : 'Purchase'}
-        submission={purchase}
-      />
+      {outcome === 'pending' ? (
+        <Button label="Done" onPress={navigation.goBack} />
+      ) : (
+        <SubmitButton
+          label={purchase.errorMessage ? 'Try again' : 'Purchase'}
+          submission={purchase}
+        />
+      )}
     </>
   );
   const closeFooter = <Button variant="neutral" label="Not now" onPress={navigation.goBack} />;

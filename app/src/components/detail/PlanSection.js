@@ -1,4 +1,5 @@
 import { describeInterval } from '../../domain/verdictText';
+import { useActionFeedback } from '../../hooks/useActionFeedback';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
@@ -13,6 +14,7 @@ import CadenceFitRow from './CadenceFitRow';
 
 export default function PlanSection({ summary }) {
   const { actions } = useServices();
+  const { runWithErrorReport } = useActionFeedback();
   const { openUrl } = useOpenLink();
   const { formatMoney, formatQuantity, formatWeekdayDate } = useFormatter();
   const { defaultLeadDays } = useSelector(selectUser);
@@ -20,7 +22,7 @@ export default function PlanSection({ summary }) {
   const { delivery, phase } = summary;
 
   function setLeadDays(leadDays) {
-    actions.setLeadDaysOverride(delivery.id, { leadDays });
+    runWithErrorReport(() => actions.setLeadDaysOverride(delivery.id, { leadDays }));
   }
 
   return (

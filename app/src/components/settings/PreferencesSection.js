@@ -1,5 +1,6 @@
 import { LIMITS } from '../../constants/limits';
 import { PAID_FEATURES } from '../../constants/paidFeatures';
+import { useActionFeedback } from '../../hooks/useActionFeedback';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectIsPaid, selectUser } from '../../store/selectors';
@@ -12,9 +13,14 @@ import Toggle from '../Toggle';
 import LeadDaysRow from './LeadDaysRow';
 
 export default function PreferencesSection() {
-  const { updateSettings } = useServices().actions;
+  const { actions } = useServices();
+  const { runWithErrorReport } = useActionFeedback();
   const user = useSelector(selectUser);
   const isPaid = useSelector(selectIsPaid);
+
+  function updateSettings(settings) {
+    runWithErrorReport(() => actions.updateSettings(settings));
+  }
 
   return (
     <ListGroup title="Verdicts and reminders">

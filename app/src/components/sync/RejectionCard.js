@@ -31,7 +31,7 @@ export default function RejectionCard({ rejection }) {
   const { id, table, deliveryId, code, message } = rejection;
   const navigation = useNavigation();
   const { actions } = useServices();
-  const { runAfterConfirmation } = useActionFeedback();
+  const { runAfterConfirmation, runWithErrorReport } = useActionFeedback();
   const summary = useSummary(deliveryId);
   const { label, correctionScreen } = RECORD_TYPES[table];
   const tierReason = TIER_REASONS[code];
@@ -43,7 +43,7 @@ export default function RejectionCard({ rejection }) {
       label: 'Correct',
       onPress: () => navigation.navigate(correctionScreen, { deliveryId }),
     },
-    { label: 'Retry', onPress: () => actions.retryRejection(id) },
+    { label: 'Retry', onPress: () => runWithErrorReport(() => actions.retryRejection(id)) },
     {
       label: 'Discard',
       onPress: () => runAfterConfirmation(DISCARD_DIALOG, () => actions.discardRejection(id)),
