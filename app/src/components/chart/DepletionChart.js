@@ -6,7 +6,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
 import { createStyleHook } from '../../hooks/useTheme';
 import { selectToday } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import AppText from '../AppText';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -32,7 +31,7 @@ export default function DepletionChart({ summary }) {
   const series = computeDepletionSeries({ forecast, delivery, today });
 
   const description =
-    `Chart of ${formatCount(series.points.length, 'reading')} since ${formatDate(series.startDate)}. ` +
+    `Chart of ${formatQuantity(series.points.length, 'readings')} since ${formatDate(series.startDate)}. ` +
     `The latest is ${formatQuantity(forecast.lastReading.remaining, delivery.unitLabel)}. ` +
     `The level reaches zero on ${formatDate(forecast.runOutDate)}.`;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useReadings } from '../../hooks/useReadings';
-import { formatCount } from '../../utils/formatter';
 import Button from '../Button';
 import ListGroup from '../ListGroup';
 import ReadingRow from './ReadingRow';
@@ -9,6 +9,7 @@ const RECENT_READING_COUNT = 3;
 
 export default function RecentReadings({ summary }) {
   const navigation = useNavigation();
+  const { formatQuantity } = useFormatter();
   const deliveryId = summary.delivery.id;
   const readings = useReadings(deliveryId);
 
@@ -24,7 +25,7 @@ export default function RecentReadings({ summary }) {
       {readings.length > RECENT_READING_COUNT && (
         <Button
           variant="text"
-          label={`See all ${formatCount(readings.length, 'reading')}`}
+          label={`See all ${formatQuantity(readings.length, 'readings')}`}
           onPress={() => navigation.navigate('ReadingHistory', { deliveryId })}
         />
       )}

@@ -1,5 +1,4 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatCount } from '../../utils/formatter';
 import AppText from '../AppText';
 import Caption from '../Caption';
 import Card from '../Card';
@@ -9,9 +8,9 @@ import Row from '../layout/Row';
 import Section from '../Section';
 import ConfidenceMeter from './ConfidenceMeter';
 
-function describeRateSource({ rateSource, readingCount }) {
+function describeRateSource({ rateSource, readingCount }, formatQuantity) {
   return {
-    fitted: `From ${formatCount(readingCount, 'reading')}`,
+    fitted: `From ${formatQuantity(readingCount, 'readings')}`,
     assumedDailyUse: 'From your saved daily use',
     packageInterval: 'One box per interval',
   }[rateSource];
@@ -29,7 +28,7 @@ export default function UsageCard({ summary }) {
             <AppText variant="subheading">
               {formatQuantity(forecast.dailyRate, delivery.unitLabel)} a day
             </AppText>
-            <Caption>{describeRateSource(forecast)}</Caption>
+            <Caption>{describeRateSource(forecast, formatQuantity)}</Caption>
           </Column>
           <ConfidenceMeter confidence={forecast.confidence} />
         </Row>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectPendingChangeCount, selectRejections, selectUser } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
 import ActionRow from './ActionRow';
@@ -15,7 +15,7 @@ const DELETE_DIALOG = {
   confirmLabel: 'Delete for good',
 };
 
-function createSignOutDialog(unsyncedCount) {
+function createSignOutDialog(unsyncedCount, formatQuantity) {
   if (unsyncedCount === 0) {
     return {
       title: 'Sign out?',
@@ -25,7 +25,7 @@ function createSignOutDialog(unsyncedCount) {
   }
   return {
     title: 'Sign out and lose changes?',
-    message: `This phone has ${formatCount(unsyncedCount, 'unsynced change')}, which will be lost. To keep everything, wait until Tideover has synced.`,
+    message: `This phone has ${formatQuantity(unsyncedCount, 'unsynced changes')}, which will be lost. To keep everything, wait until Tideover has synced.`,
     confirmLabel: 'Sign out anyway',
   };
 }
@@ -34,13 +34,15 @@ export default function AccountSection() {
   const navigation = useNavigation();
   const { account } = useServices();
   const { requestConfirmation } = useOverlays();
+  const { formatQuantity } = useFormatter();
   const { email, hasPassword } = useSelector(selectUser);
   const unsyncedCount = useSelector(
     (state) => selectPendingChangeCount(state) + selectRejections(state).length,
   );
 
   async function signOut() {
-    if (await requestConfirmation(createSignOutDialog(unsyncedCount))) await account.signOut();
+    if (await requestConfirmation(createSignOutDialog(unsyncedCount, formatQuantity)))
+      await account.signOut();
   }
 
   async function deleteAccount() {

@@ -4,7 +4,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
-import { formatCount } from '../../utils/formatter';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -26,7 +25,7 @@ export default function ImportSheet({ plan }) {
   const navigation = useNavigation();
   const { dataTransfer } = useServices();
   const { closeSheet, showSnackbar } = useOverlays();
-  const { formatNumber } = useFormatter();
+  const { formatNumber, formatQuantity } = useFormatter();
   const { exceededLimit, skippedCount } = plan;
 
   const submission = useGuardedAction(async () => {
@@ -73,7 +72,7 @@ export default function ImportSheet({ plan }) {
       </ListGroup>
       {plan.changesSettings && <Caption>Your settings will change to those in the backup.</Caption>}
       {skippedCount > 0 && (
-        <Caption>Skipping {formatCount(skippedCount, 'record')} that you already have.</Caption>
+        <Caption>Skipping {formatQuantity(skippedCount, 'records')} that you already have.</Caption>
       )}
     </Sheet>
   );

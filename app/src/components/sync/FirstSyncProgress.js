@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { selectPulledRowCount, selectSyncStatus } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 
@@ -11,6 +11,7 @@ import EmptyState from '../EmptyState';
 export default function FirstSyncProgress() {
   const { sync } = useServices();
   const { tones } = useTheme();
+  const { formatQuantity } = useFormatter();
   const isOffline = useSelector(selectSyncStatus) === 'offline';
   const rowCount = useSelector(selectPulledRowCount);
 
@@ -29,7 +30,9 @@ export default function FirstSyncProgress() {
     <EmptyState
       icon="cloud-download-outline"
       title="Loading your deliveries"
-      hint={rowCount > 0 ? `${formatCount(rowCount, 'record')} so far.` : 'This takes a moment.'}
+      hint={
+        rowCount > 0 ? `${formatQuantity(rowCount, 'records')} so far.` : 'This takes a moment.'
+      }
     >
       <ActivityIndicator size="large" color={tones.brand.shape} />
     </EmptyState>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
 import { selectHasStorageError, selectRejections } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import Banner from '../Banner';
 
 /** Reports changes that the device could not store or that the server rejected. */
 export default function SaveFailureBanners() {
   const navigation = useNavigation();
+  const { formatQuantity } = useFormatter();
   const hasStorageError = useSelector(selectHasStorageError);
   const rejectionCount = useSelector(selectRejections).length;
 
@@ -22,7 +23,7 @@ export default function SaveFailureBanners() {
         <Banner
           tone="danger"
           icon="cloud-offline"
-          message={`${formatCount(rejectionCount, 'change')} couldn’t be saved to your account.`}
+          message={`${formatQuantity(rejectionCount, 'changes')} couldn’t be saved to your account.`}
           actionLabel="Review"
           onAction={() => navigation.navigate('Rejections')}
         />

@@ -1,16 +1,16 @@
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSelector } from '../../hooks/useSelector';
 import {
   selectPendingChangeCount,
   selectRejections,
   selectSyncStatus,
 } from '../../store/selectors';
-import { formatCount } from '../../utils/formatter';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 
-function describeSyncState({ status, pendingChangeCount, rejectionCount }) {
-  const waitingText = `${formatCount(pendingChangeCount, 'change')} waiting`;
+function describeSyncState({ status, pendingChangeCount, rejectionCount }, formatQuantity) {
+  const waitingText = `${formatQuantity(pendingChangeCount, 'changes')} waiting`;
 
   if (status === 'offline') {
     const text = pendingChangeCount > 0 ? `Offline, ${waitingText}` : 'Offline';
@@ -23,10 +23,14 @@ function describeSyncState({ status, pendingChangeCount, rejectionCount }) {
 }
 
 export default function SyncStatus() {
+  const { formatQuantity } = useFormatter();
   const status = useSelector(selectSyncStatus);
   const pendingChangeCount = useSelector(selectPendingChangeCount);
   const rejectionCount = useSelector(selectRejections).length;
-  const { icon, text } = describeSyncState({ status, pendingChangeCount, rejectionCount });
+  const { icon, text } = describeSyncState(
+    { status, pendingChangeCount, rejectionCount },
+    formatQuantity,
+  );
 
   return (
     <Row gap="xs">
