@@ -18,7 +18,7 @@ import {
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import { useOverlays } from '../hooks/useOverlays';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { KEEP_USER_INPUT, useSchemaForm } from '../hooks/useSchemaForm';
 import { useSelector } from '../hooks/useSelector';
 import { useServices } from '../hooks/useServices';
 import { useSummary } from '../hooks/useSummary';
@@ -40,7 +40,7 @@ export default function DeliveryEditorScreen({ navigation, route }) {
     defaultValues: createNewDeliveryValues({ today, locale }),
     // Fields that the user has not changed follow edits that are synced from another device.
     values: delivery && toDeliveryValues({ delivery, locale }),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    resetOptions: KEEP_USER_INPUT,
   });
   const { isDirty, errors } = useFormState({ control: form.control });
   const unitLabel = useWatch({ control: form.control, name: 'unitLabel' });

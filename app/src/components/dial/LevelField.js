@@ -27,13 +27,15 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { locale, SheetTextInput } = useServices().device;
-  const { formatQuantity } = useFormatter();
+  const { formatNumber, formatQuantity } = useFormatter();
   const { field, fieldState } = useController({ control: form.control, name: 'remaining' });
   const { packageQty, unitLabel } = delivery;
   const [scale] = useState(() =>
     computeLevelScale({ packageQty, estimatedRemaining: initialLevel }),
   );
   const level = parseDecimal(field.value, locale.decimalSeparator) || 0;
+  const levelText = formatQuantity(level, unitLabel);
+  const inflectedUnit = levelText.replace(formatNumber(level), '').trim();
   const { fontFamily, fontSize, fontVariant } = getInputFont(field.value.length);
 
   function renderMessage() {
@@ -49,7 +51,7 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
     <View>
       <LevelDial
         value={level}
-        valueText={formatQuantity(level, unitLabel)}
+        valueText={levelText}
         scale={scale}
         packageQty={packageQty}
         onChange={(value) => field.onChange(toInputText(value, locale.decimalSeparator))}
@@ -65,7 +67,7 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
           style={[styles.input, { fontFamily, fontSize, fontVariant }]}
         />
         <AppText variant="label" maxFontSizeMultiplier={1.2} style={styles.centered}>
-          {unitLabel} left
+          {inflectedUnit} left
         </AppText>
       </LevelDial>
       <View style={[styles.message, { minHeight: MESSAGE_HEIGHT * fontScale }]}>

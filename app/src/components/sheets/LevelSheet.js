@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { detectRestock } from '../../domain/restock';
 import { createLevelSchema, toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { KEEP_USER_INPUT, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useReadings } from '../../hooks/useReadings';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
@@ -49,7 +49,7 @@ export default function LevelSheet({ summary }) {
         remaining: toInputText(initialLevel, device.locale.decimalSeparator),
         date: today,
       },
-      resetOptions: { keepDirtyValues: true },
+      resetOptions: KEEP_USER_INPUT,
     },
   );
 
@@ -86,6 +86,13 @@ export default function LevelSheet({ summary }) {
               onPress={() => submission.runAction(askedRestockKind)}
             />
             <Button variant="neutral" label="No, just save it" onPress={submission.runAction} />
+            {/* Last, so that a double tap on Confirm does not answer the question. */}
+            <Button
+              isCompact
+              variant="text"
+              label="Change the amount"
+              onPress={() => setAskedRestockKind(null)}
+            />
           </>
         }
       >
