@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { toInstant } from './factories';
 import { syncRemoteEdit } from './support/deviceEvents';
-import { getButton, getFieldError, getHeading, getTimeline, queryButton } from './support/queries';
+import {
+  getButton,
+  getFieldError,
+  getHeading,
+  getTimeline,
+  listTexts,
+  queryButton,
+} from './support/queries';
 import { renderApp } from './support/renderApp';
 import { createCoffeeRows } from './support/screenFixtures';
 import {
@@ -11,6 +18,7 @@ import {
   pickDate,
   pressButton,
   selectOption,
+  skipBox,
 } from './support/userActions';
 
 const SHORT_ROWS = createCoffeeRows({ levels: { '2027-03-01': 9 } });
@@ -113,15 +121,17 @@ describe('I skipped', () => {
     });
     await openDelivery();
 
-    async function skipBox() {
-      await pressButton('I skipped');
-      await pressButton('Save');
-      return screen.getByText(/^Order date/);
+    const orderDateTexts = [];
+    for (let skipCount = 0; skipCount < 3; skipCount += 1) {
+      await skipBox();
+      orderDateTexts.push(...listTexts(/^Order date/));
     }
 
-    expect(await skipBox()).toHaveTextContent('Order date Sun, Feb 28');
-    expect(await skipBox()).toHaveTextContent('Order date Wed, Mar 31');
-    expect(await skipBox()).toHaveTextContent('Order date Fri, Apr 30');
+    expect(orderDateTexts).toEqual([
+      'Order date Sun, Feb 28',
+      'Order date Wed, Mar 31',
+      'Order date Fri, Apr 30',
+    ]);
   });
 });
 

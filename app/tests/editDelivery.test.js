@@ -180,6 +180,28 @@ describe('a change from another device', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Espresso');
   });
 
+  it('does not restore dates that the other device has advanced', async () => {
+    const app = await openEditor();
+    await fillFields({ Name: '' });
+    await pressButton('Save');
+
+    await syncRemoteEdit(app, { nextProcessDate: '2027-04-07', nextArrivalDate: '2027-04-10' });
+    await fillFields({ Name: 'Espresso' });
+    await pressButton('Save');
+
+    expect(screen.getByText('Order date Wed, Apr 7')).toBeOnTheScreen();
+  });
+
+  it('keeps the error of an invalid field', async () => {
+    const app = await openEditor();
+    await fillFields({ Name: '' });
+    await pressButton('Save');
+
+    await syncRemoteEdit(app, { pricePerBox: 40 });
+
+    expect(getFieldError('Name')).toHaveTextContent('Enter a name, like Coffee.');
+  });
+
   it('leaves the discard confirmation in place', async () => {
     const app = await openEditor();
     await fillFields({ Name: 'Espresso' });

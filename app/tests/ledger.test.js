@@ -3,7 +3,14 @@ import { createLedgerEntry, createPaidUser, toInstant } from './factories';
 import { getHeading, getLedgerTotal, listTexts } from './support/queries';
 import { renderApp } from './support/renderApp';
 import { createCoffeeRows } from './support/screenFixtures';
-import { fillFields, openDelivery, openTab, pressBack, pressButton } from './support/userActions';
+import {
+  fillFields,
+  openDelivery,
+  openTab,
+  pressBack,
+  pressButton,
+  skipBox,
+} from './support/userActions';
 
 const getMonthlyCommitment = () => screen.getByText('Monthly commitment').parent;
 
@@ -11,11 +18,6 @@ async function openLedger(options) {
   const app = await renderApp(options);
   await openTab('Ledger');
   return app;
-}
-
-async function skipBox() {
-  await pressButton('I skipped');
-  await pressButton('Save');
 }
 
 describe('totals', () => {

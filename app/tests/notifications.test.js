@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createDelivery } from './factories';
 import {
   listNotificationTimes,
+  relaunchFromNotification,
   resumeApp,
   suspendApp,
   syncRemoteDelete,
@@ -139,13 +140,6 @@ describe('a tap on a notification', () => {
     return settleApp(() => device.notifier.emitResponse(response));
   }
 
-  async function launchFromNotification(response) {
-    const { device } = await renderApp();
-    await screen.unmount();
-    device.notifier.emitResponse(response);
-    await launchApp(device);
-  }
-
   it('closes the open sheet and opens the delivery', async () => {
     const app = await renderApp();
     await pressButton('I deferred');
@@ -156,7 +150,9 @@ describe('a tap on a notification', () => {
   });
 
   it('opens the delivery from a cold start, with Today behind it', async () => {
-    await launchFromNotification({ deliveryId: COFFEE_ID });
+    const app = await renderApp();
+
+    await relaunchFromNotification(app, { deliveryId: COFFEE_ID });
     expect(getButton('Show working')).toBeOnTheScreen();
 
     await pressBack();
@@ -165,7 +161,9 @@ describe('a tap on a notification', () => {
   });
 
   it('opens the dial for Record level from a cold start', async () => {
-    await launchFromNotification({ deliveryId: COFFEE_ID, action: 'recordLevel' });
+    const app = await renderApp();
+
+    await relaunchFromNotification(app, { deliveryId: COFFEE_ID, action: 'recordLevel' });
 
     expect(screen.getByLabelText('Amount left')).toHaveDisplayValue('30');
   });
@@ -191,7 +189,9 @@ describe('a tap on a notification', () => {
   });
 
   it('opens Today from a cold start when the delivery no longer exists', async () => {
-    await launchFromNotification({ deliveryId: 'deleted-delivery', action: 'recordLevel' });
+    const app = await renderApp();
+
+    await relaunchFromNotification(app, { deliveryId: 'deleted-delivery', action: 'recordLevel' });
 
     expect(getHeading('Today')).toBeOnTheScreen();
   });

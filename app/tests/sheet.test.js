@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createDelivery } from './factories';
+import { relaunchFromNotification } from './support/deviceEvents';
 import {
   getButton,
   getHeading,
@@ -8,7 +9,7 @@ import {
   queryButton,
   queryHeading,
 } from './support/queries';
-import { advanceTime, launchApp, renderApp, settleApp } from './support/renderApp';
+import { advanceTime, renderApp, settleApp } from './support/renderApp';
 import { openDelivery, pressBack, pressButton } from './support/userActions';
 
 const ANIMATION_DURATION_MS = 1000;
@@ -86,10 +87,8 @@ if (Platform.OS === 'android') {
   });
 
   it('closes on the back button after a cold start from a reminder', async () => {
-    const { device } = await renderApp();
-    await screen.unmount();
-    device.notifier.emitResponse({ deliveryId: createDelivery().id, action: 'recordLevel' });
-    await launchApp(device);
+    const app = await renderApp();
+    await relaunchFromNotification(app, { deliveryId: createDelivery().id, action: 'recordLevel' });
 
     await pressBack();
 

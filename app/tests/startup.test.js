@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { useFonts } from 'expo-font';
 import { SESSION_TOKEN } from './support/fakeApi';
 import { getButton, getHeading, listTexts } from './support/queries';
 import { allowLog, createAppDevice, launchApp, renderApp, settleApp } from './support/renderApp';
 import { pressButton, recordLevel } from './support/userActions';
+
+jest.mock('expo-font', () => ({ useFonts: jest.fn() }));
+
+beforeEach(() => {
+  useFonts.mockReturnValue([true, null]);
+});
 
 describe('start-up', () => {
   /** Launches the app, and returns the function that lets it read the session token. */
@@ -21,6 +28,23 @@ describe('start-up', () => {
 
     expect(hideSplashScreen).not.toHaveBeenCalled();
     expect(listTexts(/./)).toEqual([]);
+  });
+
+  it('keeps the splash screen until the fonts are loaded', async () => {
+    useFonts.mockReturnValue([false, null]);
+    const splashScreen = { hide: jest.fn() };
+
+    await renderApp({}, { splashScreen });
+
+    expect(splashScreen.hide).not.toHaveBeenCalled();
+  });
+
+  it('starts when the fonts fail to load', async () => {
+    useFonts.mockReturnValue([false, new Error('Font file is missing.')]);
+
+    await renderApp();
+
+    expect(getHeading('Today')).toBeOnTheScreen();
   });
 
   it('goes from the splash screen to Today', async () => {

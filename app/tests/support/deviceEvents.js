@@ -1,5 +1,6 @@
+import { cleanup } from '@testing-library/react-native';
 import { createDelivery } from '../factories';
-import { settleApp } from './renderApp';
+import { launchApp, settleApp } from './renderApp';
 
 // `app` is the result of renderApp.
 
@@ -37,6 +38,13 @@ export function resumeApp({ device }) {
 export async function reopenApp(app, localDateTime) {
   await suspendApp(app, localDateTime);
   await resumeApp(app);
+}
+
+/** Ends the app, and starts it again with the notification `response`. */
+export async function relaunchFromNotification({ device }, response) {
+  await cleanup();
+  device.notifier.emitResponse(response);
+  await launchApp(device);
 }
 
 /** Returns the time of each pending notification, soonest first. */

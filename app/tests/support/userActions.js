@@ -17,10 +17,13 @@ export const pressLink = (name) => pressElement(screen.getByRole('link', { name 
 export const selectOption = (name) => pressElement(screen.getByRole('radio', { name }));
 export const toggleSwitch = (name) => pressElement(screen.getByRole('switch', { name }));
 
-export async function doublePressButton(name) {
-  const button = getButton(name);
-  await userEvent.press(button);
-  await pressElement(button);
+/** Presses twice before the app renders, as when the JavaScript thread is busy. */
+export function doublePressButton(name) {
+  const { onClick } = getButton(name).props;
+  return settleApp(() => {
+    onClick();
+    onClick();
+  });
 }
 
 export function openTab(name) {
@@ -46,6 +49,12 @@ export async function recordLevel(amountText, deliveryName = 'Coffee') {
   await pressButton(`Record level for ${deliveryName}`);
   await fillFields({ 'Amount left': amountText });
   await pressButton('Confirm');
+}
+
+/** Logs a skip with its prefilled date. */
+export async function skipBox() {
+  await pressButton('I skipped');
+  await pressButton('Save');
 }
 
 /** Picks `date`, as YYYY-MM-DD, in the platform's picker of the date field `label`. */
