@@ -84,6 +84,15 @@ describe('a new unit', () => {
     expect(screen.getByText('Confidence: assumed')).toBeOnTheScreen();
   });
 
+  it('does not relabel the earlier readings', async () => {
+    await openEditor({ levels: { '2027-02-28': 22 } });
+
+    await fillFields({ Unit: 'g', 'Amount left now': '400' });
+    await pressButton('Save');
+
+    expect(screen.getByText('22 old units')).toBeOnTheScreen();
+  });
+
   it('restores the daily use when the old unit is typed again', async () => {
     await openEditor({ assumedDailyUse: 2 });
 

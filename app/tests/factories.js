@@ -55,6 +55,7 @@ export function createDelivery(overrides) {
     pausedAt: null,
     keptProcessDate: null,
     scheduledTransitDays: null,
+    unitChangedAt: null,
     category: null,
     retailerUrl: null,
     createdAt: toInstant('2027-01-01T08:00'),

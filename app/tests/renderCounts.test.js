@@ -35,7 +35,7 @@ function renderFiveCards() {
   });
 }
 
-it('renders one card, once, after a reading', async () => {
+it('renders one card, once, after an offline reading', async () => {
   const { api } = await renderFiveCards();
   api.setOffline(true);
   DeliveryOverview.mockClear();
@@ -49,7 +49,7 @@ it.each([
   ['keeps its position', '25'],
   ['moves to the end', '12'],
 ])(
-  'renders no other card when a reading syncs and its card %s',
+  'renders one card, once, when a reading syncs and its card %s',
   async (_description, amountText) => {
     const { api } = await renderFiveCards();
     DeliveryOverview.mockClear();
@@ -57,7 +57,7 @@ it.each([
     await recordLevel(amountText, 'Oats');
 
     expect(api.listRows('readings')).toHaveLength(6);
-    expect(new Set(listRenderedCardNames())).toEqual(new Set(['Oats']));
+    expect(listRenderedCardNames()).toEqual(['Oats']);
   },
 );
 

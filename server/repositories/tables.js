@@ -67,6 +67,7 @@ export const TABLES = {
     pausedAt: 'timestamptz',
     keptProcessDate: 'date',
     scheduledTransitDays: 'integer',
+    unitChangedAt: 'timestamptz',
     category: 'text',
     retailerUrl: 'text',
     createdAt: 'timestamptz',

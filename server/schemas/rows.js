@@ -57,6 +57,7 @@ export const deliveryInputSchema = z
     pausedAt: makeNullable(instantSchema),
     keptProcessDate: makeNullable(dateSchema),
     scheduledTransitDays: makeNullable(z.int().min(0).max(DAYS_IN_DATE_RANGE)),
+    unitChangedAt: makeNullable(instantSchema),
     category: makeNullable(z.enum(['coffee', 'petFood', 'supplements', 'razors', 'laundry'])),
     retailerUrl: makeNullable(httpsUrlSchema),
     createdAt: instantSchema,

@@ -19,6 +19,7 @@ const OPTIONAL_FIELDS = {
   pausedAt: '2027-03-01T23:59:59.999Z',
   keptProcessDate: '2027-03-08',
   scheduledTransitDays: 2,
+  unitChangedAt: '2027-02-01T08:00:00.000Z',
   category: 'petFood',
   retailerUrl: 'https://example.com/subscriptions?id=1&name=café',
 };

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { API_SCHEMAS } from '../constants/limits';
 import { toCalendarDate } from './calendar';
 import { pickFields } from './collections';
+import { getReadingUnit } from './unit';
 
 export const EXPORT_FORMAT_VERSION = API_SCHEMAS.ExportFile.properties.formatVersion.const;
 
@@ -60,10 +61,10 @@ function serializeCsv(records) {
 export function createCsvExport({ deliveries, readings, ledgerEntries, now }) {
   const records = [
     ...deliveries.map((delivery) => ({ recordType: 'delivery', ...delivery })),
-    ...mapReadings({ deliveries, readings }, (reading, { name, unitLabel }) => ({
+    ...mapReadings({ deliveries, readings }, (reading, delivery) => ({
       recordType: 'reading',
-      name,
-      unitLabel,
+      name: delivery.name,
+      unitLabel: getReadingUnit(delivery, reading),
       ...reading,
     })),
     ...ledgerEntries.map((entry) => ({

@@ -66,9 +66,15 @@ describe('createCsvExport', () => {
   });
 
   it('writes one line for each record of a long history', () => {
-    const readings = Array.from({ length: 450 }, () => createReading());
-    const { content } = createCsvExport({ ...createExportAccount(), readings });
+    const account = createExportAccount();
+    const readings = Array(450).fill(account.readings[0]);
+    const { content } = createCsvExport({ ...account, readings });
     expect(content.split('\r\n')).toHaveLength(453);
+  });
+
+  it('does not label a reading with a unit that was chosen after it', () => {
+    const account = createExportAccount({ unitChangedAt: toInstant('2027-03-02T08:00') });
+    expect(parseCsvExport(account).data[1].unitLabel).toBe('old units');
   });
 
   it.each(['Café, "dark"', 'two\nlines', '猫粮 🐈'])('keeps the name %j in one cell', (name) => {

@@ -11,7 +11,7 @@ const NOT_AN_EXPORT_MESSAGE =
   'This file is not a Tideover export. Choose a file that Tideover exported as JSON.';
 
 const ROW_LABELS = { deliveries: 'delivery', readings: 'reading', ledgerEntries: 'ledger entry' };
-const INSTANT_FIELDS = ['createdAt', 'restockAt', 'pausedAt', 'takenAt'];
+const INSTANT_FIELDS = ['createdAt', 'restockAt', 'pausedAt', 'unitChangedAt', 'takenAt'];
 
 export function assertImportSize(byteCount) {
   if (byteCount > MAX_IMPORT_BYTES) {

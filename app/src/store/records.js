@@ -31,10 +31,10 @@ export function listRowsByTable(records) {
   return { deliveries, readings, ledgerEntries };
 }
 
-export function haveSameItems(listA, listB) {
+export function haveSameItems(listA, listB, isSameItem = Object.is) {
   return (
     listA === listB ||
-    (listA.length === listB.length && listA.every((item, index) => item === listB[index]))
+    (listA.length === listB.length && listA.every((item, index) => isSameItem(item, listB[index])))
   );
 }
 
@@ -126,7 +126,7 @@ export function applyChanges(records, changes) {
 /** Returns `records` with the references of `previousRecords` wherever the content is the same. */
 export function reuseReferences(records, previousRecords) {
   const reuseList = (list, previousList) =>
-    haveSameItems(list, previousList) ? previousList : list;
+    haveSameItems(list, previousList, shallow) ? previousList : list;
   const readingEntries = Object.entries(records.readingsByDeliveryId).map(([id, readings]) => [
     id,
     reuseList(readings, getReadings(previousRecords, id)),

@@ -7,10 +7,13 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-/** Returns '1 tablet' or '2 tablets' for the unit 'tablets'. */
+/** Returns 'tablet' for '1' and 'tablets' for '2', given the unit 'tablets'. */
+export function inflectUnit(numberText, unitLabel) {
+  return numberText === '1' && /..s$/.test(unitLabel) ? pluralize.singular(unitLabel) : unitLabel;
+}
+
 export function appendUnit(numberText, unitLabel) {
-  const needsSingular = numberText === '1' && /..s$/.test(unitLabel);
-  return `${numberText} ${needsSingular ? pluralize.singular(unitLabel) : unitLabel}`;
+  return `${numberText} ${inflectUnit(numberText, unitLabel)}`;
 }
 
 /** Returns the display functions for a locale. A date in the year of `today` omits its year. */

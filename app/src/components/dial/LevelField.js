@@ -7,6 +7,7 @@ import { toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../hooks/useTheme';
+import { inflectUnit } from '../../utils/formatter';
 import { parseDecimal } from '../../utils/parseDecimal';
 import AppText from '../AppText';
 import Caption from '../Caption';
@@ -34,8 +35,6 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
     computeLevelScale({ packageQty, estimatedRemaining: initialLevel }),
   );
   const level = parseDecimal(field.value, locale.decimalSeparator) || 0;
-  const levelText = formatQuantity(level, unitLabel);
-  const inflectedUnit = levelText.replace(formatNumber(level), '').trim();
   const { fontFamily, fontSize, fontVariant } = getInputFont(field.value.length);
 
   function renderMessage() {
@@ -51,7 +50,7 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
     <View>
       <LevelDial
         value={level}
-        valueText={levelText}
+        valueText={formatQuantity(level, unitLabel)}
         scale={scale}
         packageQty={packageQty}
         onChange={(value) => field.onChange(toInputText(value, locale.decimalSeparator))}
@@ -67,7 +66,7 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
           style={[styles.input, { fontFamily, fontSize, fontVariant }]}
         />
         <AppText variant="label" maxFontSizeMultiplier={1.2} style={styles.centered}>
-          {inflectedUnit} left
+          {inflectUnit(formatNumber(level), unitLabel)} left
         </AppText>
       </LevelDial>
       <View style={[styles.message, { minHeight: MESSAGE_HEIGHT * fontScale }]}>

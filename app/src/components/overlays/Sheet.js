@@ -20,13 +20,20 @@ export const SheetStateContext = createContext(null);
 // BottomSheet takes its footer as a component type, so the content reaches it through a context.
 const FooterContentContext = createContext(null);
 
+// The library's defaults would hide the sheet's controls, Close among them, from a screen reader.
+const UNLABELLED_CONTAINER_PROPS = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
 function Backdrop({ style, ...backdropProps }) {
   const styles = useStyles();
 
   return (
     <BottomSheetBackdrop
       {...backdropProps}
-      accessible={false}
+      {...UNLABELLED_CONTAINER_PROPS}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -79,9 +86,7 @@ export default function Sheet({ title, subtitle, footer, children }) {
       <FooterContentContext value={footerContent}>
         <BottomSheet
           ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
+          {...UNLABELLED_CONTAINER_PROPS}
           enablePanDownToClose
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"

@@ -44,6 +44,7 @@ export function createDelivery({ now, createId }, fields) {
     pausedAt: null,
     keptProcessDate: null,
     scheduledTransitDays: null,
+    unitChangedAt: null,
     restockAt: now.toISOString(),
     createdAt: now.toISOString(),
   };
@@ -67,10 +68,12 @@ export function updateDelivery(context, fields) {
   if (fields.remaining == null) {
     throw new UserInputError(`Enter how much is left, in ${updated.unitLabel}.`);
   }
+  const restockAt = getReadingInstant({ ...context, date: toCalendarDate(now) });
   const restarted = {
     ...updated,
     assumedDailyUse: fields.assumedDailyUse ?? null,
-    restockAt: getReadingInstant({ ...context, date: toCalendarDate(now) }),
+    restockAt,
+    unitChangedAt: restockAt,
   };
   return startCycle({ ...context, delivery: restarted }, fields.remaining);
 }

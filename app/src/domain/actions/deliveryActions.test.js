@@ -41,6 +41,7 @@ describe('createDelivery', () => {
       pausedAt: null,
       keptProcessDate: null,
       scheduledTransitDays: null,
+      unitChangedAt: null,
       restockAt: toInstant('2027-03-01T12:00'),
       createdAt: toInstant('2027-03-01T12:00'),
     });
