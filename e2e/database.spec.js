@@ -31,7 +31,7 @@ async function countUserRows({ pool }, userId) {
 }
 
 test('stores a dragged level in PostgreSQL', async ({ app, server, email }) => {
-  await app.pressButton('Record level');
+  await app.openSheet('Record level');
   await app.dragDialToHalfBox();
   await app.pressButton('Confirm');
 
@@ -48,7 +48,7 @@ test('syncs an offline reading to the database and to a second device', async ({
   await app.waitUntilSynced();
   await secondApp.signIn(email);
   await app.page.context().setOffline(true);
-  await app.pressButton('Record level for Coffee');
+  await app.openSheet('Record level for Coffee');
   await app.fillField('Amount left', '12');
   await app.pressButton('Confirm');
   await expect(app.getText('Offline, 1 change waiting')).toBeVisible();
@@ -66,7 +66,7 @@ test('signs out and empties the database when the account is deleted', async ({
   email,
 }) => {
   const userId = await getUserId(server, email);
-  await app.pressButton('I skipped');
+  await app.openSheet('I skipped');
   await app.pressButton('Save');
   await expect.poll(() => countUserRows(server, userId)).toBe(5);
 

@@ -10,7 +10,7 @@ test('gives a new user the verdict on their first delivery', async ({ app }) => 
 test('updates the timeline after a drag of the dial', async ({ app }) => {
   await expect(app.getTimeline()).toHaveAccessibleName('Timeline. Runs out Mar 31. Arrives Mar 11');
 
-  await app.pressButton('Record level');
+  await app.openSheet('Record level');
   await app.dragDialToHalfBox();
   await app.pressButton('Confirm');
 
@@ -20,14 +20,14 @@ test('updates the timeline after a drag of the dial', async ({ app }) => {
 test('follows a delivery through a deferral and an arrival into its next cycle', async ({
   app,
 }) => {
-  await app.pressButton('I deferred');
+  await app.openSheet('I deferred');
   await app.pressButton('Save');
   await app.goBack();
   await app.waitUntilSynced();
   await expect(app.getTimeline()).toHaveAccessibleName('Timeline. Runs out Mar 31. Arrives Mar 29');
 
   await app.relaunchAt('2027-03-29T12:00:00Z');
-  await app.pressButton('Box arrived');
+  await app.openSheet('Box arrived');
   await app.pressButton('Confirm');
 
   await expect(app.getText('About 32 pods left')).toBeVisible();
@@ -54,6 +54,7 @@ test('imports a JSON export into another account', async ({ app, secondApp, emai
   const fileChooserEvent = secondApp.page.waitForEvent('filechooser');
   await secondApp.pressButton(/^Import a backup/);
   await (await fileChooserEvent).setFiles(filePath);
+  await secondApp.waitForSheet();
   await secondApp.pressButton('Import');
   await secondApp.openTab('Today');
 

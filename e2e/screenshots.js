@@ -10,7 +10,7 @@ function saveScreenshot({ page }, name) {
 
 test('captures the screens that the README shows', async ({ app }) => {
   await app.signIn('paid@example.com', 'tideover-dev');
-  await app.pressButton(/Set up reminders/);
+  await app.openSheet(/Set up reminders/);
   await app.pressButton('Turn on reminders');
   await app.getText('Not now').waitFor({ state: 'detached' });
   await saveScreenshot(app, 'today');
@@ -24,8 +24,6 @@ test('captures the screens that the README shows', async ({ app }) => {
   await app.getButton('Show working').hover();
   await saveScreenshot(app, 'detail');
 
-  await app.pressButton('Record level');
-  // Hovering waits until the sheet has stopped moving.
-  await app.getButton('Close').hover();
+  await app.openSheet('Record level');
   await saveScreenshot(app, 'dial');
 });

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 const PASSWORD = 'correct-password';
 const DIAL_RING_RADIUS_FRACTION = 0.42;
 
@@ -40,6 +42,23 @@ export class AppPage {
     return this.getBackButton().click();
   }
 
+  /** A click on a sheet that is still off screen would scroll to it, which no finger can do. */
+  async waitForSheet() {
+    const closeButton = this.getButton('Close');
+    let previousTop;
+    await expect(closeButton).toBeInViewport();
+    await expect(async () => {
+      const expectedTop = previousTop;
+      previousTop = (await closeButton.boundingBox()).y;
+      expect(previousTop).toBe(expectedTop);
+    }).toPass({ intervals: [200] });
+  }
+
+  async openSheet(buttonName) {
+    await this.pressButton(buttonName);
+    await this.waitForSheet();
+  }
+
   waitUntilSynced() {
     return this.getText('Synced').waitFor();
   }
@@ -75,14 +94,13 @@ export class AppPage {
     await this.signUp(email);
     await this.pressButton('Add your first delivery');
     await this.saveDelivery('Coffee');
+    await this.waitForSheet();
     await this.pressButton('Turn on reminders');
   }
 
   /** Drags the dial's knob from the bottom (one box) to the right (half a box). */
   async dragDialToHalfBox() {
     const dial = this.page.getByRole('slider', { name: 'Level' });
-    // Hovering waits until the sheet has stopped moving.
-    await dial.hover({ position: { x: 1, y: 1 } });
     const { x, y, width } = await dial.boundingBox();
     const center = { x: x + width / 2, y: y + width / 2 };
     const radius = width * DIAL_RING_RADIUS_FRACTION;

@@ -4,10 +4,12 @@ import Row from './layout/Row';
 
 /** Compact buttons that share a line, and wrap when they do not fit. */
 export default function ButtonGroup({ buttons }) {
+  const buttonStyle = buttons.length % 2 === 0 ? styles.pairedButton : styles.button;
+
   return (
     <Row isWrapping>
       {buttons.map((button) => (
-        <Button key={button.label} isCompact variant="outline" style={styles.button} {...button} />
+        <Button key={button.label} isCompact variant="outline" style={buttonStyle} {...button} />
       ))}
     </Row>
   );
@@ -15,4 +17,5 @@ export default function ButtonGroup({ buttons }) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  pairedButton: { flexGrow: 1, minWidth: '48%' },
 });

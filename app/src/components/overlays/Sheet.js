@@ -15,6 +15,8 @@ import IconButton from '../IconButton';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 
+const CLOSE_TIMEOUT_MS = 500;
+
 export const SheetStateContext = createContext(null);
 
 // BottomSheet takes its footer as a component type, so the content reaches it through a context.
@@ -58,19 +60,16 @@ export default function Sheet({ title, subtitle, footer, children }) {
   useEffect(() => {
     if (!isOpen) {
       sheetRef.current.forceClose();
-      return undefined;
+      // forceClose has no effect on a sheet that has not started to open.
+      const timer = setTimeout(unmountSheet, CLOSE_TIMEOUT_MS);
+      return () => clearTimeout(timer);
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, closeSheet]);
-
-  // forceClose does nothing before the first layout, so such a sheet still opens.
-  function handleIndexChange(index) {
-    if (index >= 0 && !isOpen) sheetRef.current?.forceClose();
-  }
+  }, [isOpen, closeSheet, unmountSheet]);
 
   const footerContent = (
     <View
@@ -95,7 +94,6 @@ export default function Sheet({ title, subtitle, footer, children }) {
           footerComponent={Footer}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
-          onChange={handleIndexChange}
           onClose={unmountSheet}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -122,6 +120,7 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
+    borderRadius: 0,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colors.surface,
