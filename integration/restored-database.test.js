@@ -31,7 +31,9 @@ async function backUpAccount(...clients) {
     for (const session of sessions) await repository.insertSession(session);
     for (const { table, payloadJson, version } of changes) {
       if (table === 'users') continue;
-      await repository.upsertRows(user.id, table, [JSON.parse(payloadJson)], version - 1);
+      await repository.upsertRows(user.id, table, [JSON.parse(payloadJson)], {
+        baseVersion: version - 1,
+      });
     }
   };
 }

@@ -59,7 +59,7 @@ export function createInMemorySyncQueries(accounts) {
       return sortByInstant(readings, 'takenAt');
     },
 
-    async upsertRows(userId, table, rows, baseVersion) {
+    async upsertRows(userId, table, rows, { baseVersion }) {
       writeChanges(userId, table, 'upsert', rows, baseVersion);
     },
 

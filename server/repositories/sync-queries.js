@@ -96,16 +96,18 @@ export function createSyncQueries(connection) {
     },
 
     /** The rows take the consecutive versions after `baseVersion`. */
-    async upsertRows(userId, table, rows, baseVersion) {
+    async upsertRows(userId, table, rows, { baseVersion, areAllNew }) {
       const { name, columnList, excludedList, recordDefinition } = TABLES[table];
+      // The clause costs a second index lookup for each row, so it is left out where it can be.
+      const conflictClause = `ON CONFLICT (user_id, id) DO UPDATE
+                              SET (version, ${columnList}) = (excluded.version, ${excludedList})`;
       await connection.query({
-        name: `upsert_${name}`,
+        name: `${areAllNew ? 'insert' : 'upsert'}_${name}`,
         text: `INSERT INTO ${name} (user_id, version, ${columnList})
                SELECT $1, $3 + ordinality, ${columnList}
                FROM ROWS FROM (json_to_recordset($2) AS (${recordDefinition}))
                  WITH ORDINALITY AS input (${columnList}, ordinality)
-               ON CONFLICT (user_id, id) DO UPDATE
-               SET (version, ${columnList}) = (excluded.version, ${excludedList})`,
+               ${areAllNew ? '' : conflictClause}`,
         values: [userId, JSON.stringify(rows), baseVersion],
       });
     },

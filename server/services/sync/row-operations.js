@@ -69,7 +69,10 @@ async function applyUpserts(batch, table, operations) {
     if (row) rows.push(row);
   }
   if (rows.length === 0) return;
-  await transaction.upsertRows(user.id, table, rows, reserveVersions(batch, rows.length));
+  await transaction.upsertRows(user.id, table, rows, {
+    baseVersion: reserveVersions(batch, rows.length),
+    areAllNew: rowsById.size === 0,
+  });
 }
 
 async function applyToEachTable(batch, reducedOperations, op, applyOperations) {
