@@ -32,9 +32,25 @@ const TAPS = {
   'open Today': findTab('Today'),
 };
 
+/** A large account exceeds the quota of localStorage, which a phone's storage does not have. */
+function installUnlimitedStorage() {
+  const values = new Map();
+  const storage = {
+    get length() {
+      return values.size;
+    },
+    key: (index) => [...values.keys()][index],
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => values.set(key, value),
+    removeItem: (key) => values.delete(key),
+  };
+  Object.defineProperty(globalThis, 'localStorage', { value: storage });
+}
+
 async function measureTaps({ app, server, accountSize }) {
   const rows = generateAccountData({ seed: SEED, now: START_TIME, ...accountSize });
   const account = await createAccount(createClient(server.url), rows);
+  await app.page.evaluate(installUnlimitedStorage);
   await app.signIn(account.email, PASSWORD);
   const session = await app.page.context().newCDPSession(app.page);
   await session.send('Performance.enable');

@@ -26,6 +26,6 @@ export async function seedSampleAccounts(appOptions) {
   const services = createServices(appOptions);
   for (const account of SAMPLE_ACCOUNTS) {
     if (await appOptions.repository.findUserByEmail(account.email)) continue;
-    await seedAccount(services, account, new Date());
+    await seedAccount(services, account, appOptions.clock?.now() ?? new Date());
   }
 }

@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import { createFakeNotifier } from '../fakeNotifier';
 import BrowserDatePicker from './BrowserDatePicker';
+import './preview.css';
 
 const TOKEN_KEY = 'tideover.sessionToken';
 
