@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import FormIntroduction from '../components/auth/FormIntroduction';
 import EmailField from '../components/form/EmailField';
 import SubmitButton from '../components/form/SubmitButton';
@@ -12,6 +13,8 @@ export default function CodeRequestScreen({ navigation, route }) {
   const form = useSchemaForm(() => codeRequestSchema, { defaultValues: route.params });
   const submission = useGuardedAction(
     form.handleSubmit(async ({ email }) => {
+      // The next screen's KeyboardAvoidingView does not detect a keyboard that is already open.
+      Keyboard.dismiss();
       await account.requestCode({ email });
       navigation.navigate('CodeEntry', { email });
     }),

@@ -13,6 +13,7 @@ import { isUnitChanged } from '../domain/unit';
 import {
   createDeliverySchema,
   createNewDeliveryValues,
+  getUsageFieldName,
   toDeliveryValues,
 } from '../forms/deliveryForm';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
@@ -43,7 +44,10 @@ export default function DeliveryEditorScreen({ navigation, route }) {
     resetOptions: KEEP_USER_INPUT,
   });
   const { isDirty, errors } = useFormState({ control: form.control });
-  const unitLabel = useWatch({ control: form.control, name: 'unitLabel' });
+  const [unitLabel, usageMode] = useWatch({
+    control: form.control,
+    name: ['unitLabel', 'usageMode'],
+  });
   const allowLeaving = useDiscardConfirmation(isDirty && (isNew || Boolean(delivery)));
   const hasNewUnit = Boolean(delivery) && isUnitChanged(delivery, unitLabel);
   const errorCount = Object.keys(errors).length;
@@ -81,7 +85,7 @@ export default function DeliveryEditorScreen({ navigation, route }) {
       <ProductSection
         form={form}
         isNew={isNew}
-        nextFieldName={isNew || hasNewUnit ? 'remaining' : 'usage'}
+        nextFieldName={isNew || hasNewUnit ? 'remaining' : getUsageFieldName({ usageMode })}
       />
       <SupplySection form={form} isNew={isNew} hasNewUnit={hasNewUnit} />
       <ScheduleSection form={form} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { MIN_TOUCH_SIZE, TEXT_STYLES } from '../../constants/theme';
+import { TEXT_STYLES } from '../../constants/theme';
 import { computeLevelScale } from '../../domain/levelScale';
 import { toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -17,6 +17,8 @@ import LevelDial from './LevelDial';
 
 // Reserved, so that the sheet does not resize under the finger when the warning appears.
 const MESSAGE_HEIGHT = 64;
+// The same for every font: with selectTextOnFocus, Android selects the typed text on a resize.
+const INPUT_HEIGHT = 60;
 
 function getInputFont(characterCount) {
   if (characterCount <= 4) return TEXT_STYLES.display;
@@ -41,8 +43,9 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
     if (fieldState.error) {
       return <FieldError message={fieldState.error.message} style={styles.centered} />;
     }
-    if (level > packageQty)
+    if (level > packageQty) {
       return <OverstockWarning packageQty={packageQty} unitLabel={unitLabel} />;
+    }
     return <Caption style={styles.centered}>{hint}</Caption>;
   }
 
@@ -77,7 +80,7 @@ export default function LevelField({ form, delivery, initialLevel, hint }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  input: { minHeight: MIN_TOUCH_SIZE, padding: 0, textAlign: 'center', color: colors.text },
+  input: { height: INPUT_HEIGHT, padding: 0, textAlign: 'center', color: colors.text },
   centered: { textAlign: 'center' },
   message: { justifyContent: 'center' },
 }));

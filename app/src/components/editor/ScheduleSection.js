@@ -34,7 +34,6 @@ export default function ScheduleSection({ form }) {
           label="A box every"
           suffix={count === '1' ? SINGULAR_UNITS[unit] : unit}
           inputMode="numeric"
-          selectTextOnFocus
         />
         <ScheduleFields form={form} />
       </Card>
