@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createDelivery } from './factories';
 import { relaunchFromNotification } from './support/deviceEvents';
 import {
@@ -14,6 +14,7 @@ import { openDelivery, pressBack, pressButton } from './support/userActions';
 
 const ANIMATION_DURATION_MS = 1000;
 
+const getSheet = () => screen.root.children.at(-1);
 const queryMountedSheet = () =>
   screen.queryByText('How much is left?', { includeHiddenElements: true });
 
@@ -26,7 +27,7 @@ async function openSheet() {
 
 /** Reports the sizes that a phone would measure; the bottom sheet does not move without them. */
 async function measureSheet() {
-  const sheet = screen.root.children.at(-1);
+  const sheet = getSheet();
   const [container, ...parts] = sheet.queryAll((view) => view.props.onLayout);
   await settleApp(() => {
     container.props.onLayout({ nativeEvent: { layout: { height: 800 } } });
@@ -41,6 +42,26 @@ it('hides the screen behind it from a screen reader', async () => {
 
   expect(getHeading('How much is left?')).toBeOnTheScreen();
   expect(queryButton('Show working')).toBeNull();
+});
+
+it('has a screen reader announce its title', async () => {
+  await openSheet();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('How much is left?');
+});
+
+it('adds no adjustable control of its own for a screen reader', async () => {
+  await openSheet();
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName('Level');
+});
+
+it('closes on the escape gesture of a screen reader', async () => {
+  await openSheet();
+
+  await fireEvent(getSheet(), 'accessibilityEscape');
+
+  expect(queryHeading('How much is left?')).toBeNull();
 });
 
 it('slides away on Close and saves nothing', async () => {
@@ -74,6 +95,19 @@ it('starts afresh when it is opened again during the closing animation', async (
   await advanceTime(ANIMATION_DURATION_MS);
 
   expect(screen.getByLabelText('Amount left')).toHaveDisplayValue('30');
+});
+
+it('stays open when the previous sheet finishes closing before the next render', async () => {
+  await openSheet();
+  await pressButton('Close');
+  const { onClick } = getButton('Record level').props;
+
+  await settleApp(() => {
+    onClick();
+    jest.advanceTimersByTime(ANIMATION_DURATION_MS);
+  });
+
+  expect(getHeading('How much is left?')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

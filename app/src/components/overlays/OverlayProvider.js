@@ -1,4 +1,4 @@
-import { Fragment, useCallback, useMemo, useState } from 'react';
+import { Fragment, useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlaysContext } from '../../hooks/useOverlays';
 import ConfirmationDialog from './ConfirmationDialog';
@@ -11,6 +11,8 @@ export default function OverlayProvider({ children }) {
   const [dialog, setDialog] = useState(null);
   const [snackbar, setSnackbar] = useState(null);
   const [snackbarInset, setSnackbarInset] = useState(0);
+  const lastSheetKeyRef = useRef(0);
+  const sheetKey = sheet?.key;
   const isSheetOpen = sheet?.isOpen ?? false;
 
   const overlays = useMemo(
@@ -18,7 +20,8 @@ export default function OverlayProvider({ children }) {
       openSheet(element) {
         Keyboard.dismiss();
         setSnackbar(null);
-        setSheet((current) => ({ element, key: (current?.key ?? 0) + 1, isOpen: true }));
+        lastSheetKeyRef.current += 1;
+        setSheet({ element, key: lastSheetKeyRef.current, isOpen: true });
       },
       closeSheet() {
         Keyboard.dismiss();
@@ -31,8 +34,12 @@ export default function OverlayProvider({ children }) {
     [],
   );
   const sheetState = useMemo(
-    () => ({ isOpen: isSheetOpen, unmountSheet: () => setSheet(null) }),
-    [isSheetOpen],
+    () => ({
+      isOpen: isSheetOpen,
+      // The UI thread can report the end of a closing animation after the next sheet has opened.
+      unmountSheet: () => setSheet((current) => (current?.key === sheetKey ? null : current)),
+    }),
+    [isSheetOpen, sheetKey],
   );
   const dismissSnackbar = useCallback(() => setSnackbar(null), []);
 
@@ -47,7 +54,7 @@ export default function OverlayProvider({ children }) {
         <SnackbarInsetContext value={snackbar ? snackbarInset : 0}>{children}</SnackbarInsetContext>
       </View>
       <SheetStateContext value={sheetState}>
-        {sheet && <Fragment key={sheet.key}>{sheet.element}</Fragment>}
+        {sheet && <Fragment key={sheetKey}>{sheet.element}</Fragment>}
       </SheetStateContext>
       {snackbar && (
         <Snackbar content={snackbar} onInsetChange={setSnackbarInset} onDismiss={dismissSnackbar} />

@@ -1,12 +1,15 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFooter,
+  BottomSheetHandle,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useOverlays } from '../../hooks/useOverlays';
 import { createStyleHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
@@ -22,7 +25,8 @@ export const SheetStateContext = createContext(null);
 // BottomSheet takes its footer as a component type, so the content reaches it through a context.
 const FooterContentContext = createContext(null);
 
-// The library's defaults would hide the sheet's controls, Close among them, from a screen reader.
+// By default the library's parts are screen reader controls that do nothing, and its container
+// hides the sheet's own controls.
 const UNLABELLED_CONTAINER_PROPS = {
   accessible: false,
   accessibilityRole: null,
@@ -44,6 +48,18 @@ function Backdrop({ style, ...backdropProps }) {
   );
 }
 
+function Background({ style }) {
+  const styles = useStyles();
+
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(handleProps) {
+  return (
+    <BottomSheetHandle {...handleProps} {...UNLABELLED_CONTAINER_PROPS} accessibilityHint={null} />
+  );
+}
+
 function Footer(footerProps) {
   return <BottomSheetFooter {...footerProps}>{useContext(FooterContentContext)}</BottomSheetFooter>;
 }
@@ -56,6 +72,8 @@ export default function Sheet({ title, subtitle, footer, children }) {
   const { isOpen, unmountSheet } = useContext(SheetStateContext);
   const sheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useFocusedInputScroll(footerHeight);
+  useAnnouncement(title);
 
   useEffect(() => {
     if (!isOpen) {
@@ -81,7 +99,12 @@ export default function Sheet({ title, subtitle, footer, children }) {
   );
 
   return (
-    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+    <View
+      aria-hidden={!isOpen}
+      collapsable={false}
+      onAccessibilityEscape={closeSheet}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
       <FooterContentContext value={footerContent}>
         <BottomSheet
           ref={sheetRef}
@@ -92,11 +115,12 @@ export default function Sheet({ title, subtitle, footer, children }) {
           topInset={insets.top + SPACING.sm}
           backdropComponent={Backdrop}
           footerComponent={Footer}
-          backgroundStyle={styles.background}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           handleIndicatorStyle={styles.handle}
           onClose={unmountSheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
             <View style={[styles.content, { marginBottom: footerHeight }]}>
               <Row style={styles.header}>
                 <Column basis={0}>
@@ -120,7 +144,6 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colors.surface,
