@@ -54,6 +54,14 @@ describe('setting the level', () => {
     expect(getAmountField()).toHaveDisplayValue('30');
   });
 
+  it('ignores a touch that starts beside the number at the centre', async () => {
+    await openDial();
+
+    await dragDial([10, 10, 20], 40);
+
+    expect(getAmountField()).toHaveDisplayValue('30');
+  });
+
   it('plays one haptic tick for each step of a drag', async () => {
     const { device } = await openDial();
     const playTick = jest.spyOn(device.haptics, 'playTick');

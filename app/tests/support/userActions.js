@@ -68,11 +68,11 @@ export async function pickDate(label, date) {
   await settleApp(() => onValueChange({}, new Date(`${date}T12:00`)));
 }
 
-/** Drags the dial through `angles`, in degrees clockwise from the top. */
-export function dragDial(angles) {
+/** Drags the dial through `angles`, in degrees clockwise from the top, at `radius` from its centre. */
+export function dragDial(angles, radius = DIAL_RADIUS) {
   const events = angles.map((angle) => ({
-    x: DIAL_RADIUS * (1 + Math.sin((angle * Math.PI) / 180)),
-    y: DIAL_RADIUS * (1 - Math.cos((angle * Math.PI) / 180)),
+    x: DIAL_RADIUS + radius * Math.sin((angle * Math.PI) / 180),
+    y: DIAL_RADIUS - radius * Math.cos((angle * Math.PI) / 180),
   }));
   return settleApp(() => fireGestureHandler(getByGestureTestId('level-dial'), events));
 }

@@ -11,6 +11,7 @@ import DialFace from './DialFace';
 import { getDragStartTurn, getTurnAtPoint, unwrapTurn } from './dialGeometry';
 
 const MAX_DIAL_SIZE = 256;
+const CENTER_RADIUS_FRACTION = 0.3;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A circular drag control from 0 to `scale.maximum`. `children` is shown at its centre. */
@@ -42,13 +43,24 @@ export default function LevelDial({ value, valueText, scale, packageQty, onChang
     changeValue(dragRef.current.value, previousValue);
   }
 
+  function beginDrag({ x, y }) {
+    dragRef.current = null;
+    // On Android, a touch that just misses the input at the centre reaches this gesture.
+    if (Math.hypot(x - size / 2, y - size / 2) < CENTER_RADIUS_FRACTION * size) return;
+    dragToTurn(getDragStartTurn(getTouchTurn({ x, y }), fraction), value);
+  }
+
+  function updateDrag(event) {
+    const drag = dragRef.current;
+    if (drag) dragToTurn(unwrapTurn(getTouchTurn(event), drag.turn), drag.value);
+  }
+
   const panGesture = usePanGesture({
     testID: 'level-dial',
     disableReanimated: true,
     minDistance: 0,
-    onBegin: (event) => dragToTurn(getDragStartTurn(getTouchTurn(event), fraction), value),
-    onUpdate: (event) =>
-      dragToTurn(unwrapTurn(getTouchTurn(event), dragRef.current.turn), dragRef.current.value),
+    onBegin: beginDrag,
+    onUpdate: updateDrag,
   });
 
   return (
