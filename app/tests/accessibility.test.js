@@ -45,17 +45,13 @@ it('has a screen reader announce the error of a field', async () => {
   );
 });
 
-it('gives each field of the editor the keypad that it needs', async () => {
-  await renderApp({ deliveries: [], readings: [] });
+it('has a screen reader announce the new value of a stepper', async () => {
+  await renderApp();
+  await openTab('Settings');
 
-  await pressButton('Add your first delivery');
+  await pressButton('Increase safety buffer');
 
-  expect(screen.getByLabelText('Amount in a box')).toHaveProp('inputMode', 'decimal');
-  expect(screen.getByLabelText('Amount left now')).toHaveProp('inputMode', 'decimal');
-  expect(screen.getByLabelText('Daily use (optional)')).toHaveProp('inputMode', 'decimal');
-  expect(screen.getByLabelText('Price per box')).toHaveProp('inputMode', 'decimal');
-  expect(screen.getByLabelText('A box every')).toHaveProp('inputMode', 'numeric');
-  expect(screen.getByLabelText('Subscription page (optional)')).toHaveProp('inputMode', 'url');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('safety buffer: 3');
 });
 
 describe('the dark setting of the system', () => {

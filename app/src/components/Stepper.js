@@ -1,10 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './layout/Row';
 
 /** Changes an integer from 0 to `maximum`. `name` completes the labels "Decrease …" and "Increase …". */
 export default function Stepper({ name, value, maximum, onChange }) {
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${name}: ${nextValue}`);
+  }
+
   return (
     <Row gap="xs">
       <IconButton
@@ -12,9 +17,9 @@ export default function Stepper({ name, value, maximum, onChange }) {
         icon="remove"
         label={`Decrease ${name}`}
         disabled={value <= 0}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <AppText aria-live="polite" variant="bodyStrong" style={styles.value}>
+      <AppText variant="bodyStrong" style={styles.value}>
         {value}
       </AppText>
       <IconButton
@@ -22,7 +27,7 @@ export default function Stepper({ name, value, maximum, onChange }) {
         icon="add"
         label={`Increase ${name}`}
         disabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

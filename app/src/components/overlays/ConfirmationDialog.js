@@ -22,7 +22,7 @@ export default function ConfirmationDialog({
       animationType="fade"
       onRequestClose={() => onRespond(false)}
     >
-      <View aria-modal style={styles.scrim}>
+      <View style={styles.scrim}>
         <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="subheading">
             {title}

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import Banner from '../Banner';
 import FieldRow from '../form/FieldRow';
 import PlanOption from './PlanOption';
@@ -7,7 +7,13 @@ import PlanOption from './PlanOption';
 export default function PlanPicker({ plansState, selectedPlan, onSelect }) {
   const { isLoading, plans, errorMessage, reloadPlans } = plansState;
 
-  if (isLoading) return <ActivityIndicator aria-label="Loading plans" size="large" />;
+  if (isLoading) {
+    return (
+      <View accessible aria-label="Loading plans">
+        <ActivityIndicator size="large" />
+      </View>
+    );
+  }
   if (errorMessage) {
     return (
       <Banner tone="danger" message={errorMessage} actionLabel="Try again" onAction={reloadPlans} />
