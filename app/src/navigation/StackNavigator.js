@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FONTS } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -15,6 +16,13 @@ import SignInScreen from '../screens/SignInScreen';
 import SignUpScreen from '../screens/SignUpScreen';
 import EditButton from './EditButton';
 import TabNavigator from './TabNavigator';
+
+const HEADER_TITLE_STYLE = {
+  fontFamily: FONTS.semiBold,
+  fontSize: 17,
+  // iOS picks the face of Inter by weight. On Android each face is a family of normal weight.
+  fontWeight: Platform.select({ ios: '600', default: 'normal' }),
+};
 
 const Stack = createNativeStackNavigator();
 
@@ -81,7 +89,7 @@ export default function StackNavigator({ isSignedIn }) {
         headerShadowVisible: false,
         headerStyle: { backgroundColor: colors.page },
         headerTitleAlign: 'center',
-        headerTitleStyle: { fontFamily: FONTS.semiBold, fontWeight: 'normal', fontSize: 17 },
+        headerTitleStyle: HEADER_TITLE_STYLE,
       }}
     >
       {isSignedIn ? signedInScreens : signedOutScreens}
