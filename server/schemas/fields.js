@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../config/limits.js';
 
+// No instant with a numeric offset has this length.
 const CANONICAL_INSTANT_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 
 // Lower case, so that JavaScript and PostgreSQL agree on which ids are equal.
@@ -13,13 +14,13 @@ export const dateSchema = z.iso
     `Must be from ${LIMITS.minDate} to ${LIMITS.maxDate}`,
   );
 
-/** Parses to millisecond precision, so that two instants compare correctly as strings. */
+/** Parses to UTC with millisecond precision, so that two instants compare correctly as strings. */
 export const instantSchema = z.iso
-  .datetime({ abort: true })
-  .refine((instant) => instant >= '1970' && instant < '2100', 'Year must be from 1970 to 2099')
+  .datetime({ offset: true, abort: true })
   .overwrite((instant) =>
     instant.length === CANONICAL_INSTANT_LENGTH ? instant : new Date(instant).toISOString(),
-  );
+  )
+  .refine((instant) => instant >= '1970' && instant < '2100', 'Year must be from 1970 to 2099');
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Must be three upper-case letters');
 

@@ -85,6 +85,14 @@ describeOnEachRepository('GET /sync', (context) => {
     });
   }
 
+  for (const takenAt of ['2027-03-01T10:00:00+02:00', '2027-03-01T08:00:00.000400+00:00']) {
+    it(`returns the instant ${takenAt} in UTC, with milliseconds`, async () => {
+      const pulled = await pushAndPullRow('readings', createReading(delivery, { takenAt }));
+
+      assert.equal(pulled.takenAt, '2027-03-01T08:00:00.000Z');
+    });
+  }
+
   it('returns a ledger entry exactly as it was sent', async () => {
     const sent = createLedgerEntry(delivery, {
       kind: 'defer',

@@ -44,6 +44,7 @@ describeOnEachRepository('POST /sync', (context) => {
       ['applies a later updatedAt', '2027-03-01T09:00:00.001Z', 'applied', 'Tea'],
       ['keeps the stored row on a tie', '2027-03-01T09:00:00.000Z', 'stale', 'Coffee'],
       ['recognizes a tie written without milliseconds', '2027-03-01T09:00:00Z', 'stale', 'Coffee'],
+      ['recognizes a tie written with an offset', '2027-03-01T11:00:00+02:00', 'stale', 'Coffee'],
       ['ignores an earlier updatedAt', '2027-03-01T08:59:59.999Z', 'stale', 'Coffee'],
     ]) {
       it(description, async () => {

@@ -44,6 +44,7 @@ const INVALID_VALUES = [
   ['deliveries', 'updatedAt', ['0000-01-01T00:00:00.000Z', '2100-01-01T00:00:00.000Z', 'now', 0]],
   ['readings', 'remaining', [-1, 10_000_001]],
   ['readings', 'takenAt', ['2027-03-01T09:00:00', '2027-02-30T09:00:00.000Z']],
+  ['readings', 'takenAt', ['1970-01-01T00:00:00+01:00', '2099-12-31T23:00:00-01:00']],
   ['ledgerEntries', 'kind', ['pause']],
   ['ledgerEntries', 'daysDeferred', [0, 366]],
   ['ledgerEntries', 'valueSaved', [-1, 36_500_000_001]],

@@ -2,16 +2,13 @@ import { UserInputError } from '../utils/errors';
 import { EXPORT_FORMAT_VERSION } from './exportFile';
 import { validateRow } from './rowSchemas';
 
-export { planImport } from './importPlan';
-
 const MAX_IMPORT_MEGABYTES = 20;
-export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
 const NOT_AN_EXPORT_MESSAGE =
   'This file is not a Tideover export. Choose a file that Tideover exported as JSON.';
 
 const ROW_LABELS = { deliveries: 'delivery', readings: 'reading', ledgerEntries: 'ledger entry' };
-const INSTANT_FIELDS = ['createdAt', 'restockAt', 'pausedAt', 'unitChangedAt', 'takenAt'];
 
 export function assertImportSize(byteCount) {
   if (byteCount > MAX_IMPORT_BYTES) {
@@ -38,10 +35,6 @@ function parseJson(text) {
 function parseRow(table, input, label) {
   const { row, invalidField } = validateRow(table, input);
   if (!row) throw createContentError(`"${invalidField}" is missing or not valid in ${label}`);
-  // Instants are compared as strings, so all of them must have millisecond precision.
-  for (const fieldName of INSTANT_FIELDS) {
-    if (row[fieldName]) row[fieldName] = new Date(row[fieldName]).toISOString();
-  }
   return row;
 }
 

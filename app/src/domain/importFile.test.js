@@ -1,5 +1,5 @@
 import { UserInputError } from '../utils/errors';
-import { assertImportSize, MAX_IMPORT_BYTES, parseExportFile } from './importFile';
+import { assertImportSize, parseExportFile } from './importFile';
 import sample from './tests/exportVersion1.json';
 
 const sampleText = JSON.stringify(sample);
@@ -36,10 +36,13 @@ describe('parseExportFile', () => {
     expect(parseExportFile(text)).toEqual(parseExportFile(sampleText));
   });
 
-  it('gives an instant millisecond precision', () => {
-    const { readings } = parseWithRow('readings', { takenAt: '2027-02-03T08:00:00Z' });
-    expect(readings[0].takenAt).toBe('2027-02-03T08:00:00.000Z');
-  });
+  it.each(['2027-02-03T08:00:00Z', '2027-02-03T10:00:00+02:00'])(
+    'reads the instant %s in UTC, with milliseconds',
+    (takenAt) => {
+      const { readings } = parseWithRow('readings', { takenAt });
+      expect(readings[0].takenAt).toBe('2027-02-03T08:00:00.000Z');
+    },
+  );
 
   it('reads a missing nullable field as null', () => {
     expect(parseWithRow('deliveries', { category: undefined }).deliveries[0].category).toBeNull();
@@ -74,6 +77,7 @@ describe('a file that cannot be imported', () => {
     ['deliveries', 'retailerUrl', 'http://example.com', 'delivery 1'],
     ['readings', 'remaining', -1, 'reading 1'],
     ['readings', 'takenAt', '2100-01-01T00:00:00.000Z', 'reading 1'],
+    ['readings', 'takenAt', '2099-12-31T23:00:00-01:00', 'reading 1'],
     ['ledgerEntries', 'currency', undefined, 'ledger entry 1'],
   ])('names the field and the row when %s.%s is %j', (table, fieldName, value, rowLabel) => {
     expect(() => parseWithRow(table, { [fieldName]: value })).toThrow(
@@ -98,7 +102,7 @@ describe('assertImportSize', () => {
   });
 
   it('refuses one byte more', () => {
-    expect(() => assertImportSize(MAX_IMPORT_BYTES + 1)).toThrow(
+    expect(() => assertImportSize(20_971_521)).toThrow(
       new UserInputError('This file is larger than 20 MB, the most that Tideover can import.'),
     );
   });

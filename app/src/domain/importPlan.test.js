@@ -1,7 +1,8 @@
 import { createLedgerEntry, createPaidUser, createUser, toInstant } from '../../tests/factories';
 import { groupByKey } from './collections';
 import { createJsonExport } from './exportFile';
-import { parseExportFile, planImport } from './importFile';
+import { parseExportFile } from './importFile';
+import { planImport } from './importPlan';
 import { applyChanges, createAccount } from './tests/fixtures';
 
 const SHARED_INSTANT = toInstant('2027-02-01T08:00');

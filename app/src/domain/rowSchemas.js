@@ -9,13 +9,25 @@ export function isDateInRange(date) {
   return date >= LIMITS.minDate && date <= LIMITS.maxDate;
 }
 
-function isStorableString(value, fieldSchema) {
-  const { format } = fieldSchema.anyOf?.[0] ?? fieldSchema;
+function getFormat(fieldSchema) {
+  return (fieldSchema.anyOf?.[0] ?? fieldSchema).format;
+}
+
+function isStorableString(value, format) {
   if (format === 'date') return isDateInRange(value);
   if (format === 'date-time') {
     return value >= EPOCH_DATE && value.slice(0, EPOCH_DATE.length) <= LIMITS.maxDate;
   }
   return !LONE_SURROGATE_PATTERN.test(value);
+}
+
+/** Instants are compared as strings, so all of them must be in UTC with millisecond precision. */
+function normalizeInstants(row, { properties }) {
+  for (const fieldName of Object.keys(row)) {
+    if (row[fieldName] && getFormat(properties[fieldName]) === 'date-time') {
+      row[fieldName] = new Date(row[fieldName]).toISOString();
+    }
+  }
 }
 
 /** Checks the server's rules that JSON Schema cannot express. */
@@ -24,7 +36,7 @@ function findUnstorableField(row, { properties }) {
   return Object.keys(row).find(
     (fieldName) =>
       typeof row[fieldName] === 'string' &&
-      !isStorableString(row[fieldName], properties[fieldName]),
+      !isStorableString(row[fieldName], getFormat(properties[fieldName])),
   );
 }
 
@@ -35,6 +47,7 @@ function createRowParser(jsonSchema) {
     schema ??= z.object(z.fromJSONSchema(jsonSchema).shape);
     const { data, error } = schema.safeParse(input);
     if (error) return { row: null, invalidField: error.issues[0].path[0] };
+    normalizeInstants(data, jsonSchema);
     const invalidField = findUnstorableField(data, jsonSchema);
     return { row: invalidField ? null : data, invalidField };
   };

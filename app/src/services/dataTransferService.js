@@ -1,5 +1,6 @@
 import { createCsvExport, createJsonExport } from '../domain/exportFile';
-import { assertImportSize, parseExportFile, planImport } from '../domain/importFile';
+import { assertImportSize, parseExportFile } from '../domain/importFile';
+import { planImport } from '../domain/importPlan';
 import { commitChanges } from '../store/commitChanges';
 import { listRowsByTable } from '../store/records';
 import { UserInputError } from '../utils/errors';
@@ -21,8 +22,9 @@ export function createDataTransferService({ device, store }) {
   }
 
   function createPlan(exportFile) {
-    const plan = planImport({ ...getCompleteRecords(), exportFile, now: clock.now(), createId });
-    return { ...plan, exportFile, records: getCompleteRecords() };
+    const records = getCompleteRecords();
+    const plan = planImport({ ...records, exportFile, now: clock.now(), createId });
+    return { ...plan, exportFile, records };
   }
 
   return {
