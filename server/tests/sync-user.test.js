@@ -64,13 +64,13 @@ describeOnEachRepository('settings and Quiet Days', (context) => {
 
   it('counts every quiet date of a batch, in any order', async () => {
     await client.pushOperations([
-      createQuietCheck('2027-03-03'),
       createQuietCheck('2027-03-01'),
-      createQuietCheck('2027-03-02'),
+      createQuietCheck('2027-02-27'),
+      createQuietCheck('2027-02-28'),
     ]);
 
     const { quietDaysCount, lastQuietCheck } = await pullUser();
-    assert.deepEqual([quietDaysCount, lastQuietCheck], [3, '2027-03-03']);
+    assert.deepEqual([quietDaysCount, lastQuietCheck], [3, '2027-03-01']);
   });
 
   it('records a day that was not quiet without counting it', async () => {
@@ -94,6 +94,17 @@ describeOnEachRepository('settings and Quiet Days', (context) => {
     await client.pushOperations([createQuietCheck('2027-03-02')]);
 
     assert.deepEqual(await client.pushOperations([createQuietCheck('2027-03-01')]), ['stale']);
+  });
+
+  it('accepts the day after the UTC date, which a time zone can have reached', async () => {
+    assert.deepEqual(await client.pushOperations([createQuietCheck('2027-03-02')]), ['applied']);
+  });
+
+  it("rejects a future date, so that it cannot block today's check", async () => {
+    const futureOutcomes = await client.pushOperations([createQuietCheck('2027-03-03')]);
+    const todayOutcomes = await client.pushOperations([createQuietCheck('2027-03-01')]);
+
+    assert.deepEqual([futureOutcomes, todayOutcomes], [['validation_failed'], ['applied']]);
   });
 
   it("leaves the settings' updatedAt alone on a quiet check", async () => {

@@ -17,10 +17,12 @@ export function createSyncService({ repository, clock, pullPageSize = DEFAULT_PU
     return repository.runInTransaction(async (transaction) => {
       // The lock makes a user's versions commit in order, and the limits hold across devices.
       const user = requireUser(await transaction.lockUser(userId));
+      const now = clock.now();
       const batch = {
         transaction,
         user,
-        isFreeTier: getActiveEntitlement(user, clock.now()) === 'free',
+        now,
+        isFreeTier: getActiveEntitlement(user, now) === 'free',
         deletedRows: {},
         outcomes: new Map(),
       };
