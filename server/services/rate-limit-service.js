@@ -3,7 +3,7 @@ import { DEFAULT_RATE_LIMITS } from '../config/rate-limits.js';
 import { ApiError } from '../utils/api-error.js';
 import { computeSha256 } from '../utils/sha256.js';
 
-const EMAIL_LIMIT_NAMES = ['passwordAttemptsByEmail', 'codeRequestsByEmail', 'codeAttemptsByEmail'];
+const CODE_LIMIT_NAMES = ['codeRequestsByEmail', 'codeAttemptsByEmail'];
 // Counted by each instance: a shared counter would add a database write to every pull.
 const USER_LIMIT_NAMES = ['syncRequestsByUser', 'accountRequestsByUser'];
 
@@ -33,8 +33,11 @@ export function createRateLimitService({ repository, rateLimits }) {
   }
 
   async function resetUserLimits(user) {
+    // Anyone can sign up with an address and delete the account, so that resets no code limit.
+    const codeLimitNames = user.isEmailVerified ? CODE_LIMIT_NAMES : [];
     await Promise.all([
-      ...EMAIL_LIMIT_NAMES.map((name) => resetLimit(name, user.email)),
+      resetLimit('passwordAttemptsByEmail', user.email),
+      ...codeLimitNames.map((name) => resetLimit(name, user.email)),
       ...USER_LIMIT_NAMES.map((name) => resetLimit(name, user.id)),
     ]);
   }

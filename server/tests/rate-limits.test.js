@@ -82,6 +82,17 @@ describeOnEachRepository(
       assertFailure(await sendLogin(client.user.email), 429, 'rate_limited');
     });
 
+    it('keep counting code requests after an unverified account is deleted', async () => {
+      const client = await context.api.signUp();
+      const requestCode = () =>
+        context.api.sendRequest('POST /auth/code/request', { email: client.user.email });
+      await countStatuses(5, requestCode);
+
+      await client.fetchData('DELETE /account');
+
+      assertFailure(await requestCode(), 429, 'rate_limited');
+    });
+
     for (const [route, requestCount, expected] of [
       ['POST /auth/signup', 11, { 201: 1, 409: 9, 429: 1 }],
       ['POST /auth/code/request', 6, { 200: 5, 429: 1 }],

@@ -44,7 +44,8 @@ describeOnPostgres('stored data', (context) => {
   it("holds only the IP address's counter after the account is deleted", async () => {
     const client = await context.api.signUp();
     const verification = await context.requestCode(client.user.email);
-    await context.api.sendRequest('POST /auth/code/verify', verification);
+    await context.api.verifyCode({ ...verification, password: PASSWORD });
+    await context.requestCode(client.user.email);
     await client.sendReceipt();
     await client.pushOperations([
       ...createUpsertOfEachTable(),
