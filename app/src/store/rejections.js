@@ -1,3 +1,5 @@
+import { describeRejection } from '../utils/describeError';
+
 function getRowKey({ table, payload }) {
   return table === 'users' ? table : `${table}:${payload.id}`;
 }
@@ -30,11 +32,12 @@ export function collectRejections(operations, resultById) {
   for (const operation of operations) {
     rejections = removeSupersededRejections(rejections, [operation]);
     const { id, op, table, payload } = operation;
-    const { status, code, message } = resultById.get(id);
+    const result = resultById.get(id);
     // A quiet check holds nothing that the user could correct.
-    if (status === 'rejected' && table !== 'quietChecks') {
+    if (result.status === 'rejected' && table !== 'quietChecks') {
       const deliveryId = getDeliveryId(operation);
-      rejections.push({ id, op, table, payload, deliveryId, code, message });
+      const message = describeRejection({ ...result, table });
+      rejections.push({ id, op, table, payload, deliveryId, code: result.code, message });
     }
   }
   return rejections;

@@ -1,4 +1,4 @@
-import { describeError } from './describeError';
+import { describeError, describeRejection } from './describeError';
 import { UserInputError } from './errors';
 
 it('passes on a message that is written for the user', () => {
@@ -7,10 +7,9 @@ it('passes on a message that is written for the user', () => {
   );
 });
 
-it('passes on the validation message of the server', () => {
-  expect(describeError({ code: 'validation_failed', message: 'email is too long.' })).toBe(
-    'email is too long.',
-  );
+it('names an invalid field in the user’s words', () => {
+  const error = { code: 'validation_failed', field: 'email', message: 'email: Too big' };
+  expect(describeError(error)).toBe('The email address isn’t valid. Correct it and try again.');
 });
 
 it('replaces the technical message of a known code with advice', () => {
@@ -31,4 +30,28 @@ it('hides the message of an unexpected error', () => {
   expect(describeError(new TypeError('undefined is not a function'))).toBe(
     'Something went wrong. Please try again.',
   );
+});
+
+describe('describeRejection', () => {
+  it.each([
+    ['deliveries', 'Your account has no room for another delivery. Delete one, then retry.'],
+    [
+      'readings',
+      'This delivery has no room for another reading. Delete some old ones, then retry.',
+    ],
+    ['ledgerEntries', 'Your ledger is full. Delete some old entries, then retry.'],
+  ])('says how to make room in %s', (table, expected) => {
+    expect(describeRejection({ code: 'limit_exceeded', table })).toBe(expected);
+  });
+
+  it.each([
+    ['nextProcessDate', 'The order date isn’t valid. Correct it and try again.'],
+    ['anchorDay', 'The value isn’t valid. Correct it and try again.'],
+  ])('names the invalid field %s in the user’s words', (field, expected) => {
+    expect(describeRejection({ code: 'validation_failed', field })).toBe(expected);
+  });
+
+  it('keeps the server’s message for a code that this release does not know', () => {
+    expect(describeRejection({ code: 'new_rule', message: 'Not allowed' })).toBe('Not allowed');
+  });
 });
