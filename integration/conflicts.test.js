@@ -1,26 +1,19 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { fixtures, selectors } from './support/app-modules.js';
-import { fetchServerRows, setUpServer, startClientPair, syncInOrder } from './support/clients.js';
+import { selectors } from './support/app-modules.js';
+import {
+  addDelivery,
+  fetchServerRows,
+  setUpServer,
+  startClientPair,
+  syncInOrder,
+} from './support/clients.js';
 
 const { selectDeliveries, selectRejections } = selectors;
 
 const server = setUpServer();
 
-const addDelivery = (client, fields) =>
-  client.actions.createDelivery(fixtures.createDeliveryFields(fields));
 const listRejectionCodes = (client) => client.select(selectRejections).map(({ code }) => code);
-
-it('applies the later edit of a device whose clock is a week slow', async () => {
-  const { first, second } = await startClientPair(server, { secondClock: '2027-02-22T08:00' });
-  const id = addDelivery(first);
-  await syncInOrder(first, second);
-
-  second.actions.updateDelivery(id, { name: 'Green tea' });
-  await syncInOrder(second, first);
-
-  assert.equal(first.select(selectDeliveries)[0].name, 'Green tea');
-});
 
 it('drops the offline edits of a delivery that another device deleted', async () => {
   const { first, second } = await startClientPair(server);
@@ -83,6 +76,15 @@ describe('when two devices each add a third delivery on the free tier', () => {
     const client = await exceedFreeLimit();
 
     assert.deepEqual(listRejectionCodes(client), ['free_limit_reached', 'delivery_unknown']);
+  });
+
+  it('gives the reading’s reason in the user’s words', async () => {
+    const client = await exceedFreeLimit();
+
+    assert.equal(
+      client.select(selectRejections)[1].message,
+      'Its delivery isn’t in your account yet. It will be saved together with the delivery.',
+    );
   });
 
   it('stores both after a purchase and one retry', async () => {

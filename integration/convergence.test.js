@@ -35,7 +35,7 @@ const networkEventArbitrary = fc.oneof(
   { weight: 1, arbitrary: editArbitrary },
 );
 
-const turnArbitrary = fc.record({
+const stepArbitrary = fc.record({
   edits: fc.array(editArbitrary, { maxLength: 3 }),
   networkEvents: fc.array(networkEventArbitrary, { maxLength: 8 }),
   writeCountBeforeCrash: fc.oneof(
@@ -45,9 +45,10 @@ const turnArbitrary = fc.record({
 });
 
 const scenarioArbitrary = fc.record({
-  clockSkewHours: createDeviceTuple(fc.integer({ min: -48, max: 48 })),
-  // In each round, the three devices take their turns at the same time.
-  rounds: fc.array(createDeviceTuple(turnArbitrary), { minLength: 3, maxLength: 10 }),
+  // Any two clocks stay within a day, beyond which the slower device refuses new readings.
+  clockSkewHours: createDeviceTuple(fc.integer({ min: -11, max: 11 })),
+  // In each round, the three devices each run one step at the same time.
+  rounds: fc.array(createDeviceTuple(stepArbitrary), { minLength: 3, maxLength: 10 }),
 });
 
 function listRows(services) {
@@ -72,7 +73,7 @@ async function applyTrackedEdit(device, edit, history) {
   }
 }
 
-async function playTurn(device, { edits, networkEvents, writeCountBeforeCrash }, history) {
+async function runDeviceStep(device, { edits, networkEvents, writeCountBeforeCrash }, history) {
   device.advanceClock(1000);
   if (writeCountBeforeCrash !== null) device.crashAfterWrites(writeCountBeforeCrash);
   for (const edit of edits) await applyTrackedEdit(device, edit, history);
@@ -82,12 +83,12 @@ async function playTurn(device, { edits, networkEvents, writeCountBeforeCrash },
     ),
   );
   await device.waitForSave();
-  if (writeCountBeforeCrash !== null) await device.launch();
+  if (writeCountBeforeCrash !== null) await device.launchApp();
 }
 
 async function signInToPaidAccount(devices) {
   const credentials = { email: createEmail(), password: PASSWORD };
-  await Promise.all(devices.map((device) => device.launch()));
+  await Promise.all(devices.map((device) => device.launchApp()));
   const [first, ...others] = devices.map((device) => device.getServices());
   await first.account.signUp(credentials);
   await first.purchases.purchasePlan('yearly');
@@ -123,8 +124,8 @@ async function runScenario({ clockSkewHours, rounds }) {
   try {
     await signInToPaidAccount(devices);
     devices.forEach((device) => device.setOnline(false));
-    for (const turns of rounds) {
-      await Promise.all(turns.map((turn, index) => playTurn(devices[index], turn, history)));
+    for (const steps of rounds) {
+      await Promise.all(steps.map((step, index) => runDeviceStep(devices[index], step, history)));
     }
     devices.forEach((device) => device.setOnline(true));
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { computeSha256 } from '../server/utils/sha256.js';
-import { fixtures, selectors } from './support/app-modules.js';
+import { selectors } from './support/app-modules.js';
 import {
+  addDelivery,
   fetchServerRows,
   getClientRows,
   setUpServer,
@@ -12,8 +13,6 @@ import {
 } from './support/clients.js';
 
 const server = setUpServer();
-
-const addDelivery = (client) => client.actions.createDelivery(fixtures.createDeliveryFields());
 
 /** Copies the clients' account. The returned function restores the copy, with a new epoch. */
 async function backUpAccount(...clients) {

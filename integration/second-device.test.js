@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { fixtures, selectors } from './support/app-modules.js';
-import { setUpServer, startClientPair, syncInOrder } from './support/clients.js';
+import { addDelivery, setUpServer, startClientPair, syncInOrder } from './support/clients.js';
 
 const { selectDeliveries, selectLedgerEntries, selectReadings, selectSummary } = selectors;
 
@@ -10,7 +10,7 @@ const server = setUpServer();
 /** Both devices hold one delivery, whose level was 30 on 1 March. The first is now on 3 March. */
 async function startWithDelivery(fields) {
   const { first, second } = await startClientPair(server);
-  const id = first.actions.createDelivery(fixtures.createDeliveryFields(fields));
+  const id = addDelivery(first, fields);
   const syncBoth = () => syncInOrder(first, second);
   await syncBoth();
   first.device.clock.setTime('2027-03-03T08:00');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { after, afterEach, before } from 'node:test';
 import { getAdapter } from 'axios';
 import { startTestServer } from '../../server/tests/support/test-server.js';
-import { createServices, createTestDevice } from './app-modules.js';
+import { createServices, createTestDevice, fixtures } from './app-modules.js';
 
 export const START_TIME = new Date('2027-03-01T08:00');
 export const PASSWORD = 'correct-password';
@@ -72,6 +72,11 @@ export async function startClientPair(server, { secondClock } = {}) {
   await second.account.signIn(credentials);
   await syncInOrder(first, second);
   return { first, second, credentials };
+}
+
+/** Returns the new delivery's id. */
+export function addDelivery({ actions }, fields) {
+  return actions.createDelivery(fixtures.createDeliveryFields(fields));
 }
 
 function sortRows({ user, deliveries, readings, ledgerEntries }) {

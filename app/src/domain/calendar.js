@@ -35,3 +35,8 @@ export function addCalendarDays(date, dayCount) {
 export function countDaysBetween(startDate, endDate) {
   return toDayNumber(toLocalDateTime(endDate)) - toDayNumber(toLocalDateTime(startDate));
 }
+
+/** Allows one day for the difference between the clocks of two devices. */
+export function isFutureInstant(instant, now) {
+  return Date.parse(instant) - now > millisecondsInDay;
+}

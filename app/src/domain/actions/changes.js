@@ -1,5 +1,6 @@
 import { LIMITS } from '../../constants/limits';
 import { UserInputError } from '../../utils/errors';
+import { isFutureInstant } from '../calendar';
 import { validateRow } from '../rowSchemas';
 
 // The store sets these after the action, so validation takes any valid value for them.
@@ -40,7 +41,13 @@ export function createDelete(table, { id, deliveryId }) {
 }
 
 /** `newReadings` is `[{ takenAt, remaining, confirmedEstimate? }]`. */
-export function createReadingInserts({ delivery, readings, createId }, newReadings) {
+export function createReadingInserts({ delivery, readings, now, createId }, newReadings) {
+  // Either this clock or that reading's was wrong, and only the user can tell which.
+  if (readings.some(({ takenAt }) => isFutureInstant(takenAt, now))) {
+    throw new UserInputError(
+      'This delivery has a reading dated in the future. Check the date on this device. If it is right, delete that reading first.',
+    );
+  }
   if (readings.length + newReadings.length > LIMITS.readingsPerDelivery) {
     throw new UserInputError(
       `A delivery can have ${LIMITS.readingsPerDelivery} readings. Delete some old ones first.`,

@@ -48,7 +48,7 @@ export function createDelivery({ now, createId }, fields) {
     restockAt: now.toISOString(),
     createdAt: now.toISOString(),
   };
-  return startCycle({ delivery, readings: [], createId }, fields.remaining);
+  return startCycle({ delivery, readings: [], now, createId }, fields.remaining);
 }
 
 function applyFields(delivery, fields) {

@@ -96,10 +96,11 @@ describe('for any valid state', () => {
     fc.assert(property, RUN_OPTIONS);
   });
 
-  it('a reading for today becomes the last reading, wherever the clock is', () => {
+  it('a reading for today that is accepted becomes the last reading', () => {
     const property = fc.property(stateArbitrary, levelArbitrary, (state, remaining) => {
       const context = { ...state, createId: randomUUID };
       const input = { remaining, date: toCalendarDate(state.now) };
+      fc.pre(tryAction(readingActions.recordReading, state, input) !== null);
       const result = applyAction(context, readingActions.recordReading, input);
       expect(getForecast(result).lastReading.remaining).toBe(remaining);
     });

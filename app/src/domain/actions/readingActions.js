@@ -1,5 +1,5 @@
 import { UserInputError } from '../../utils/errors';
-import { toCalendarDate } from '../calendar';
+import { isFutureInstant, toCalendarDate } from '../calendar';
 import { listCycleReadings } from '../cycleReadings';
 import { removeFloatError } from '../numbers';
 import { computeRestockCorrection, getReadingInstant, prefillArrival } from '../restock';
@@ -95,16 +95,25 @@ export function correctReading({ readings }, { readingId, remaining }) {
   return [createUpsert('readings', { ...reading, remaining, confirmedEstimate })];
 }
 
-/** The only reading of the current cycle cannot be deleted, since the forecast rests on it. */
-export function canDeleteReading({ delivery, readings, readingId }) {
+/** The forecast needs the only reading of the current cycle, unless a wrong clock dated it. */
+export function canDeleteReading({ delivery, readings, readingId, now }) {
   const cycleReadings = listCycleReadings({ delivery, readings });
-  return cycleReadings.length !== 1 || cycleReadings[0].id !== readingId;
+  if (cycleReadings.length !== 1 || cycleReadings[0].id !== readingId) return true;
+  return isFutureInstant(cycleReadings[0].takenAt, now);
 }
 
-export function deleteReading({ delivery, readings }, { readingId }) {
+/** A cycle that starts in the future would give each new reading that date. */
+function restartFutureCycle(delivery, now) {
+  if (!isFutureInstant(delivery.restockAt, now)) return [];
+  const restockAt = now.toISOString();
+  const unitChangedAt = delivery.unitChangedAt > restockAt ? restockAt : delivery.unitChangedAt;
+  return [createDeliveryUpsert({ ...delivery, restockAt, unitChangedAt })];
+}
+
+export function deleteReading({ delivery, readings, now }, { readingId }) {
   const reading = getReading(readings, readingId);
-  if (!canDeleteReading({ delivery, readings, readingId })) {
+  if (!canDeleteReading({ delivery, readings, readingId, now })) {
     throw new UserInputError('This is the only reading since the last refill. Correct it instead.');
   }
-  return [createDelete('readings', reading)];
+  return [...restartFutureCycle(delivery, now), createDelete('readings', reading)];
 }

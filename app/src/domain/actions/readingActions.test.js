@@ -52,10 +52,15 @@ describe('recordReading', () => {
   });
 
   it.each([
-    ['the last reading', { levels: { '03-01T15:00': 10 } }],
+    ['the last reading', { levels: { '03-02T12:00': 10 } }],
     ['restockAt', { levels: {}, restockAt: toInstant('2027-03-02T15:00') }],
   ])('counts as the latest when the clock is behind %s', (_instant, options) => {
     expect(getForecast(addReading(options, { remaining: 14 })).estimatedRemaining).toBe(14);
+  });
+
+  it('is refused while another reading is more than a day ahead of the clock', () => {
+    const options = { levels: { '03-02T12:01': 10 } };
+    expect(() => addReading(options, { remaining: 14 })).toThrow('dated in the future');
   });
 
   it('extends the first cycle back to a higher level from before the delivery was added', () => {
@@ -231,6 +236,20 @@ describe('deleteReading', () => {
   it('allows a reading of an earlier cycle', () => {
     const context = createContext({ levels, restockAt });
     expect(canDeleteReading({ ...context, readingId: context.readings[0].id })).toBe(true);
+  });
+
+  it('moves a cycle that starts in the future to now when its only reading is deleted', () => {
+    const futureInstant = toInstant('2027-09-01T08:00');
+    const context = createContext({
+      levels: { '09-01': 30 },
+      restockAt: futureInstant,
+      unitChangedAt: futureInstant,
+    });
+    const { delivery } = applyAction(context, deleteReading, { readingId: context.readings[0].id });
+    expect(delivery).toMatchObject({
+      restockAt: toInstant('2027-03-01T12:00'),
+      unitChangedAt: toInstant('2027-03-01T12:00'),
+    });
   });
 
   it('refuses the only reading of the current cycle', () => {
