@@ -21,6 +21,9 @@ const files = {
     URL.revokeObjectURL(link.href);
   },
 
+  // A download leaves no copy in the app's storage.
+  async removeSharedFiles() {},
+
   pickFile() {
     return new Promise((resolve) => {
       const input = document.createElement('input');

@@ -59,6 +59,15 @@ it('records that the account has a password after changePassword', async () => {
   expect(app.select(selectUser).hasPassword).toBe(true);
 });
 
+it.each(['signOut', 'deleteAccount'])('%s removes the exported files', async (method) => {
+  const app = await startTestServices();
+  await app.dataTransfer.shareExport('json');
+
+  await app.account[method]();
+
+  expect(app.device.files.sharedFiles).toEqual([]);
+});
+
 describe('signOut', () => {
   it('ends the session on the server', async () => {
     const app = await startTestServices();

@@ -8,7 +8,7 @@ import { logFailure, runOptional } from './logFailure';
  * `api` and `updateState` stop working when it ends: a late reply cannot reach another user.
  */
 export function createSessionService({ device, store, persistence }) {
-  const { storage, tokenStore } = device;
+  const { storage, tokenStore, files } = device;
   let currentSession = null;
   let abortController = null;
   let lastTransition = Promise.resolve();
@@ -45,7 +45,10 @@ export function createSessionService({ device, store, persistence }) {
     abortController.abort();
     currentSession = null;
     store.setState(createSignedOutState(expiredSessionEmail));
-    return runOptional('Clearing the token', () => tokenStore.clearToken());
+    return Promise.all([
+      runOptional('Clearing the token', () => tokenStore.clearToken()),
+      runOptional('Removing the exported files', () => files.removeSharedFiles()),
+    ]);
   }
 
   const restoreSession = serializeTransition(async () => {

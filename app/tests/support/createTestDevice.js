@@ -68,6 +68,9 @@ function createFakeFiles() {
     async shareFile(file) {
       sharedFiles.push(file);
     },
+    async removeSharedFiles() {
+      sharedFiles.length = 0;
+    },
     pickFile: async () => pickedFile,
     /** Until this is called, the user cancels the picker. */
     setPickedText(text) {

@@ -1,28 +1,37 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { files } from './files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(),
   File: Object.assign(jest.fn(), { pickFileAsync: jest.fn() }),
   Paths: { cache: 'file:///cache' },
 }));
 
 const EXPORT_FILE = { name: 'export.csv', mimeType: 'text/csv', content: 'a,b' };
 const writeFile = jest.fn();
+const mockDirectory = { exists: true, create: jest.fn(), delete: jest.fn() };
 
 beforeEach(() => {
   jest.clearAllMocks();
-  File.mockImplementation((directory, name) => ({ uri: `${directory}/${name}`, write: writeFile }));
+  Directory.mockImplementation((parent, name) => ({ ...mockDirectory, uri: `${parent}/${name}` }));
+  File.mockImplementation((directory, name) => ({
+    uri: `${directory.uri}/${name}`,
+    write: writeFile,
+  }));
 });
 
 describe('shareFile', () => {
   it('writes the content to the cache directory and shares that file', async () => {
     await files.shareFile(EXPORT_FILE);
 
+    expect(mockDirectory.create).toHaveBeenCalledWith({ idempotent: true });
     expect(writeFile).toHaveBeenCalledWith('a,b');
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/export.csv', { mimeType: 'text/csv' });
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/export.csv', {
+      mimeType: 'text/csv',
+    });
   });
 
   it('shares nothing when the write fails', async () => {
@@ -37,6 +46,22 @@ describe('shareFile', () => {
     shareAsync.mockRejectedValueOnce(new Error('No view controller'));
 
     await expect(files.shareFile(EXPORT_FILE)).rejects.toThrow('No view controller');
+  });
+});
+
+describe('removeSharedFiles', () => {
+  it('deletes the directory of the shared files', async () => {
+    await files.removeSharedFiles();
+
+    expect(mockDirectory.delete.mock.contexts).toMatchObject([{ uri: 'file:///cache/exports' }]);
+  });
+
+  it('deletes nothing when the directory does not exist', async () => {
+    Directory.mockReturnValueOnce({ ...mockDirectory, exists: false });
+
+    await files.removeSharedFiles();
+
+    expect(mockDirectory.delete).not.toHaveBeenCalled();
   });
 });
 
