@@ -11,8 +11,9 @@ import { createFakeBilling } from './fakeBilling';
 const SUBSCRIPTION_KEY = 'tideoverDev:fakeSubscription';
 
 /** Creates a fake Billing whose subscription survives a reload, as one in an app store does. */
-function createPersistentBilling({ storage, clock, createId }) {
-  const billing = createFakeBilling({ clock, createId });
+function createPersistentBilling({ storage, clock }, getUserId) {
+  // A subscription has its account's id, as the seeded one does, so any device can expire it.
+  const billing = createFakeBilling({ clock, createId: getUserId });
   storage.getItem(SUBSCRIPTION_KEY).then((text) => {
     billing.store.setState({ subscription: JSON.parse(text) });
     billing.store.subscribe(({ subscription }) => {
@@ -40,7 +41,7 @@ function addForegroundEmitter(appState) {
 }
 
 /** Returns the real device services with fake billing and, in a browser, its replacements. */
-export function createDevDevice() {
+export function createDevDevice({ getUserId }) {
   const isBrowser = Platform.OS === 'web';
   const device = createDeviceServices();
   return {
@@ -50,7 +51,7 @@ export function createDevDevice() {
       bundlerHost: isBrowser ? window.location.host : Constants.expoConfig.hostUri,
     }),
     appState: addForegroundEmitter(device.appState),
-    billing: createPersistentBilling(device),
+    billing: createPersistentBilling(device, getUserId),
     DatePicker: NativeDatePicker,
     SheetTextInput: BottomSheetTextInput,
     ...(isBrowser && createBrowserServices()),

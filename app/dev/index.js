@@ -4,12 +4,13 @@ import App from '../App';
 import { createServices } from '../src/services/createServices';
 import { defineBackgroundTask } from '../src/services/device/backgroundTask';
 import { keepSplashScreenVisible } from '../src/services/device/splashScreen';
+import { selectUser } from '../src/store/selectors';
 import { createDevDevice } from './devDevice';
 import DevMenu from './menu/DevMenu';
 
 keepSplashScreenVisible();
 
-const device = createDevDevice();
+const device = createDevDevice({ getUserId: () => selectUser(services.store.getState()).id });
 const services = createServices(device);
 
 defineBackgroundTask(() => services.runBackgroundRefresh());
@@ -18,7 +19,7 @@ function Root() {
   return (
     <>
       <App services={services} />
-      <DevMenu device={device} />
+      <DevMenu device={device} store={services.store} />
     </>
   );
 }

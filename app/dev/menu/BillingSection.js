@@ -4,6 +4,7 @@ import Button from '../../src/components/Button';
 import Caption from '../../src/components/Caption';
 import ChipGroup from '../../src/components/ChipGroup';
 import Section from '../../src/components/Section';
+import { selectIsPaid } from '../../src/store/selectors';
 
 const OUTCOME_OPTIONS = [
   { value: 'succeed', label: 'Succeed' },
@@ -18,17 +19,19 @@ function describeSubscription(subscription, now) {
   return `${expiryDate > now ? 'Active until' : 'Expired on'} ${expiryDate.toLocaleDateString()}.`;
 }
 
-export default function BillingSection({ device: { billing, appState, clock } }) {
+export default function BillingSection({ device: { billing, appState, clock }, store }) {
   const { nextOutcome, subscription } = useStore(billing.store);
-
-  function handleExpire() {
-    billing.expireSubscription();
-    appState.emitForeground();
-  }
+  const isPaid = useStore(store, selectIsPaid);
 
   // A receipt belongs to one account, so a second account needs a new subscription.
-  function handleReset() {
+  function resetSubscription() {
     billing.store.setState({ subscription: null });
+  }
+
+  function handleExpire() {
+    resetSubscription();
+    billing.expireSubscription();
+    appState.emitForeground();
   }
 
   return (
@@ -43,11 +46,9 @@ export default function BillingSection({ device: { billing, appState, clock } })
       </Section>
       <Section title="Subscription">
         <Caption>{describeSubscription(subscription, clock.now())}</Caption>
+        {isPaid && <Button label="Expire subscription" variant="neutral" onPress={handleExpire} />}
         {subscription && (
-          <>
-            <Button label="Expire subscription" variant="neutral" onPress={handleExpire} />
-            <Button label="Use a new store account" variant="neutral" onPress={handleReset} />
-          </>
+          <Button label="Use a new store account" variant="neutral" onPress={resetSubscription} />
         )}
       </Section>
     </>

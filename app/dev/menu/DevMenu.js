@@ -12,7 +12,7 @@ import FakeNotifierSection from './FakeNotifierSection';
 import SystemNotifierSection from './SystemNotifierSection';
 
 /** A tab at the right edge of the screen that opens the controls of the fake services. */
-export default function DevMenu({ device }) {
+export default function DevMenu({ device, store }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const NotifierSection = device.notifier.store ? FakeNotifierSection : SystemNotifierSection;
@@ -39,7 +39,7 @@ export default function DevMenu({ device }) {
               <IconButton icon="close" label="Close menu" onPress={closeMenu} />
             </Row>
             <ScrollView contentContainerStyle={styles.content}>
-              <BillingSection device={device} />
+              <BillingSection device={device} store={store} />
               <NotifierSection device={device} onClose={closeMenu} />
             </ScrollView>
           </SafeAreaView>
