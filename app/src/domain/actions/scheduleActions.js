@@ -11,8 +11,10 @@ function assertLaterArrival(delivery, newArrivalDate) {
   }
 }
 
+/** The shifted dates still include a late box's delay, so `scheduledTransitDays` stays. */
 function shiftDelivery(delivery, newArrivalDate) {
-  return rescheduleDelivery(delivery, shiftSchedule(delivery, newArrivalDate));
+  const shifted = rescheduleDelivery(delivery, shiftSchedule(delivery, newArrivalDate));
+  return { ...shifted, scheduledTransitDays: delivery.scheduledTransitDays };
 }
 
 function createLedgerInsert({ delivery, now, createId }, { kind, daysDeferred }) {

@@ -13,6 +13,7 @@ import {
   resumeDelivery,
 } from './scheduleActions';
 
+const LATE_BOX = { nextArrivalDate: '2027-03-14', scheduledTransitDays: 3 };
 const MONTH_END_PLAN = {
   intervalMonths: 1,
   anchorDay: 31,
@@ -112,9 +113,20 @@ describe('postponeArrival', () => {
   });
 
   it('keeps the scheduled transit time through a second delay', () => {
-    const lateBox = { nextArrivalDate: '2027-03-14', scheduledTransitDays: 3 };
-    const { delivery } = moveArrival(postponeArrival, '2027-03-16', lateBox);
+    const { delivery } = moveArrival(postponeArrival, '2027-03-16', LATE_BOX);
     expect(delivery.scheduledTransitDays).toBe(3);
+  });
+
+  it('keeps the scheduled transit time through a deferral of the late box', () => {
+    expect(moveArrival(recordDeferral, '2027-03-20', LATE_BOX).delivery.scheduledTransitDays).toBe(
+      3,
+    );
+  });
+
+  it('drops the scheduled transit time when the user enters both dates', () => {
+    const dates = { nextProcessDate: '2027-04-01', nextArrivalDate: '2027-04-09' };
+    const { delivery } = applyAction(createContext(LATE_BOX), updateDelivery, dates);
+    expect(delivery.scheduledTransitDays).toBeNull();
   });
 
   it('leaves the next box on the plan once the late box arrives', () => {
