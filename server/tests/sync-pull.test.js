@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, it } from 'node:test';
 import { assertFailure } from './support/api-client.js';
 import {
+  createDelete,
   createDelivery,
   createLedgerEntry,
   createList,
@@ -116,6 +117,14 @@ describeOnEachRepository('GET /sync', (context) => {
     assert.deepEqual(changes, [
       { op: 'delete', table: 'deliveries', payload: { id: delivery.id } },
     ]);
+  });
+
+  it('returns a write that follows a batch of several deletes', async () => {
+    await client.pushOperations(createList(2, () => createDelete('deliveries', createDelivery())));
+    ({ cursor } = await client.pullChanges(cursor));
+    const reading = createReading(delivery);
+
+    assert.deepEqual(await pushAndPullRow('readings', reading), reading);
   });
 
   it('orders changes by write, across tables', async () => {

@@ -82,6 +82,15 @@ describeOnEachRepository('POST /sync', (context) => {
       assert.deepEqual(await listValues('deliveries', 'name'), ['12']);
     });
 
+    it('applies an edit and a new row of one table in the same batch', async () => {
+      const outcomes = await client.pushOperations([
+        createUpsert('deliveries', editRow(delivery, { name: 'Tea' })),
+        createUpsert('deliveries', createDelivery()),
+      ]);
+
+      assert.deepEqual(outcomes, ['applied', 'applied']);
+    });
+
     it('treats one id in two letter cases as one row', async () => {
       const reading = createReading(delivery, { id: 'abcdef00-0000-4000-8000-000000000000' });
 

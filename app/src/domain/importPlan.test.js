@@ -144,6 +144,13 @@ describe('limits', () => {
     expect(planTransfer(source, target).exceededLimit).toBe('freeDeliveryCount');
   });
 
+  it('adds no ledger entry to a read-only delivery', () => {
+    const target = createAccount([{}, {}, {}, {}]);
+    const ledgerEntries = [createLedgerEntry({ deliveryId: target.deliveries[3].id })];
+    const { exceededLimit } = planTransfer({ ...target, ledgerEntries }, target);
+    expect(exceededLimit).toBe('freeDeliveryCount');
+  });
+
   it.each([
     ['deliveries', 999, null],
     ['deliveries', 1000, 'deliveryCount'],

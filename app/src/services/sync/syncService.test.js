@@ -1,5 +1,6 @@
 import { createDelivery, toInstant } from '../../../tests/factories';
 import { createReadings } from '../../../tests/support/accountFixtures';
+import { CORRECT_PASSWORD } from '../../../tests/support/fakeApi';
 import {
   createTestServices,
   runDueWork,
@@ -211,6 +212,18 @@ describe('retry timing', () => {
     await app.sync.syncNow();
 
     expect(listServerLevels(app)).toEqual([30]);
+  });
+
+  it('does not apply the Retry-After of one session to the next', async () => {
+    const app = await startTestServices();
+    app.api.failNextCall('GET /sync', throttle);
+    await app.sync.syncNow();
+    await app.account.signOut();
+
+    await app.account.signIn({ email: 'other@example.com', password: CORRECT_PASSWORD });
+    await runDueWork();
+
+    expect(app.select(selectIsFirstSyncPending)).toBe(false);
   });
 
   it('retries when Retry-After has passed, also after a write in between', async () => {
