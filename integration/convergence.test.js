@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import * as fc from 'fast-check';
+import { createEmail, PASSWORD } from '../server/tests/support/factories.js';
 import { selectors } from './support/app-modules.js';
 import {
-  createEmail,
   fetchServerRows,
   getClientRows,
-  PASSWORD,
   setUpServer,
   START_TIME,
   syncInOrder,

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { after, afterEach, before } from 'node:test';
 import { getAdapter } from 'axios';
+import { createEmail, PASSWORD } from '../../server/tests/support/factories.js';
 import { startTestServer } from '../../server/tests/support/test-server.js';
 import { createServices, createTestDevice, fixtures } from './app-modules.js';
 
 export const START_TIME = new Date('2027-03-01T08:00');
-export const PASSWORD = 'correct-password';
 
 export const sendHttpRequest = getAdapter('http');
 
@@ -30,10 +29,6 @@ export function setUpServer(options) {
 export function createSignedOutDevice(server, now = START_TIME) {
   const { device } = createTestDevice({ now, isSignedIn: false });
   return { ...device, apiUrl: server.url };
-}
-
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
 }
 
 /** Starts the app's real store and services, signed out, on a device of stand-ins. */

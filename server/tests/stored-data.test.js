@@ -79,7 +79,7 @@ describeOnPostgres('stored data', (context) => {
 
   for (const [description, now, expectedTables] of [
     ['keeps current', START_TIME, ['rate_limits', 'sessions', 'sign_in_codes', 'users']],
-    ['loses expired', '2027-06-01T00:00:00.000Z', ['users']],
+    ['deletes expired', '2027-06-01T00:00:00.000Z', ['users']],
   ]) {
     it(`${description} sessions, codes and counters in a cleanup`, async () => {
       const { pool } = context.server;

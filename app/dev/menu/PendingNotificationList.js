@@ -6,7 +6,7 @@ import ListRow from '../../src/components/ListRow';
 
 /** With `onResponse`, a tap on a notification or on its action calls it with the response. */
 export default function PendingNotificationList({ notifications, onResponse }) {
-  const sortedNotifications = [...notifications].sort((a, b) => a.fireAt - b.fireAt);
+  const sortedNotifications = [...notifications].sort((left, right) => left.fireAt - right.fireAt);
 
   return (
     <ListGroup title="Pending notifications">

@@ -4,6 +4,11 @@ export function compareStrings(left, right) {
   return left > right ? 1 : 0;
 }
 
+/** Oldest first, in the server's order. */
+export function compareByCreatedAt(left, right) {
+  return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
+}
+
 /** Returns a Map from each key to its items, both in the order of `items`. */
 export function groupByKey(items, getKey) {
   const groups = new Map();

@@ -1,5 +1,5 @@
 import { LIMITS } from '../constants/limits';
-import { compareStrings } from './collections';
+import { compareByCreatedAt } from './collections';
 
 export function isPaidTier(user, now) {
   if (user.entitlement !== 'pro') return false;
@@ -15,10 +15,7 @@ export function getLeadDays({ delivery, user, now }) {
 /** After a downgrade only the oldest deliveries, up to the free limit, stay editable. */
 export function getReadOnlyDeliveryIds({ deliveries, isPaid }) {
   if (isPaid) return new Set();
-  const oldestFirst = [...deliveries].sort(
-    (left, right) =>
-      compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
-  );
+  const oldestFirst = [...deliveries].sort(compareByCreatedAt);
   return new Set(oldestFirst.slice(LIMITS.freeDeliveryCount).map(({ id }) => id));
 }
 

@@ -43,7 +43,7 @@ export function createActions({ store, clock, createId }) {
     return state;
   }
 
-  function commit(changes, now = clock.now()) {
+  function saveChanges(changes, now = clock.now()) {
     store.setState(commitChanges(getState(), changes, { now, createId }));
   }
 
@@ -59,7 +59,7 @@ export function createActions({ store, clock, createId }) {
     assertEditable(getState(), deliveryId);
     const changes = computeChanges(context, input);
     assertLedgerCapacity(getState(), changes);
-    commit(changes, context.now);
+    saveChanges(changes, context.now);
     return { delivery: context.delivery, changes };
   }
 
@@ -77,12 +77,12 @@ export function createActions({ store, clock, createId }) {
       assertCanAddDelivery(getState());
       const now = clock.now();
       const changes = deliveryActions.createDelivery({ now, createId }, fields);
-      commit(changes, now);
+      saveChanges(changes, now);
       return changes[0].payload.id;
     },
 
     deleteDelivery(deliveryId) {
-      commit(deliveryActions.deleteDelivery(createContext(deliveryId)));
+      saveChanges(deliveryActions.deleteDelivery(createContext(deliveryId)));
     },
 
     updateDelivery: bindEdit(deliveryActions.updateDelivery),
@@ -106,16 +106,18 @@ export function createActions({ store, clock, createId }) {
     },
 
     deleteLedgerEntry(entryId) {
-      commit([createDelete('ledgerEntries', { id: entryId })]);
+      saveChanges([createDelete('ledgerEntries', { id: entryId })]);
     },
 
     updateSettings(settings) {
-      commit([createUpsert('users', { ...getSettings(getState().records.user), ...settings })]);
+      saveChanges([
+        createUpsert('users', { ...getSettings(getState().records.user), ...settings }),
+      ]);
     },
 
     /** Also retries the other rejections of the same delivery, since they depend on each other. */
     retryRejection(rejectionId) {
-      commit(listRelatedRejections(getState().rejections, rejectionId));
+      saveChanges(listRelatedRejections(getState().rejections, rejectionId));
     },
 
     discardRejection(rejectionId) {

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { compareStrings, groupByKey } from '../domain/collections';
+import { compareByCreatedAt, compareStrings, groupByKey } from '../domain/collections';
 
 /**
  * Records are an account's rows: `{ user, deliveries, readingsByDeliveryId, ledgerEntries }`.
@@ -36,10 +36,6 @@ export function haveSameItems(listA, listB, isSameItem = Object.is) {
     listA === listB ||
     (listA.length === listB.length && listA.every((item, index) => isSameItem(item, listB[index])))
   );
-}
-
-function compareByCreatedAt(left, right) {
-  return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
 }
 
 function compareByTakenAt(left, right) {

@@ -13,8 +13,9 @@ function getCollections({ pulledRecords, outbox, rejections }) {
 
 /** Returns the items of each chunk. Readings have one chunk for each delivery. None is empty. */
 function splitCollection(collection) {
-  if (!Array.isArray(collection))
+  if (!Array.isArray(collection)) {
     return Object.values(collection).filter((rows) => rows.length > 0);
+  }
   return Array.from({ length: Math.ceil(collection.length / CHUNK_SIZE) }, (_, index) =>
     collection.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
   );

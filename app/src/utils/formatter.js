@@ -3,8 +3,8 @@ import pluralize from 'pluralize';
 const MIN_TWO_DECIMAL_VALUE = 0.1;
 
 /** Returns '1 day' or '2 days'. */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Returns 'tablet' for '1' and 'tablets' for '2', given the unit 'tablets'. */

@@ -9,7 +9,7 @@ describe('formatCount', () => {
   it.each([
     [[0, 'day'], '0 days'],
     [[1, 'day'], '1 day'],
-    [[2, 'box', 'boxes'], '2 boxes'],
+    [[2, 'day'], '2 days'],
   ])('formats %j as "%s"', (parameters, expected) => {
     expect(formatCount(...parameters)).toBe(expected);
   });

@@ -77,7 +77,9 @@ async function applyUpserts(batch, table, operations) {
 
 async function applyToEachTable(batch, reducedOperations, op, applyOperations) {
   for (const table of ROW_TABLES) {
-    const operations = [...reducedOperations[table].values()].filter((each) => each.op === op);
+    const operations = [...reducedOperations[table].values()].filter(
+      (operation) => operation.op === op,
+    );
     if (operations.length > 0) await applyOperations(batch, table, operations);
   }
 }

@@ -1,7 +1,7 @@
 import { completeRound, requeuePulledRows } from '../../store/outbox';
 import { takeBatch } from './batch';
 
-/** The exchange with the server for one session. Never call `synchronize` twice at once. */
+/** The exchange with the server for one session. Never call `runSync` twice at once. */
 export function createSyncProtocol({ device, store, persistence, receipts, session }) {
   // Pages collect here, so that the store only receives complete pulls and a failed one resumes.
   let partialPull = null;
@@ -45,7 +45,7 @@ export function createSyncProtocol({ device, store, persistence, receipts, sessi
     } while (session.isActive() && store.getState().outbox.length > 0);
   }
 
-  async function synchronize() {
+  async function runSync() {
     try {
       await drainOutbox();
     } catch (error) {
@@ -59,5 +59,5 @@ export function createSyncProtocol({ device, store, persistence, receipts, sessi
     }
   }
 
-  return { session, synchronize };
+  return { session, runSync };
 }

@@ -43,7 +43,7 @@ export function createSyncService({ sessions, ...dependencies }) {
     cancelRetry();
     session.updateState({ syncStatus: 'syncing' });
     try {
-      await protocol.synchronize();
+      await protocol.runSync();
       failureCount = 0;
       session.updateState({ syncStatus: 'synced' });
       return null;
