@@ -4,7 +4,7 @@ import { createLedgerEntry } from './factories';
 import { listNotificationTimes } from './support/deviceEvents';
 import { getButton, getHeading, getLedgerTotal, getTimeline } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows, createNamedRows, TEA_FIELDS } from './support/screenFixtures';
+import { createDeliveryRows, createNamedRows, REQUIRED_FIELDS } from './support/screenFixtures';
 import {
   fillFields,
   openDelivery,
@@ -27,7 +27,7 @@ it('offers to add the first delivery on the Today of a new account', async () =>
 
 it('says to push an early box back by 18 days, and lists the inputs', async () => {
   await renderApp(
-    createCoffeeRows({
+    createDeliveryRows({
       levels: { '2027-03-01': 30 },
       assumedDailyUse: 1,
       nextArrivalDate: '2027-03-11',
@@ -53,7 +53,7 @@ it('says to push an early box back by 18 days, and lists the inputs', async () =
 
 it('shows Tight when the supply runs out on the arrival date', async () => {
   await renderApp(
-    createCoffeeRows({
+    createDeliveryRows({
       levels: { '2027-03-01': 10 },
       assumedDailyUse: 1,
       nextArrivalDate: '2027-03-11',
@@ -68,7 +68,7 @@ it('shows Tight when the supply runs out on the arrival date', async () => {
 
 it('shows Short when the supply runs out 3 days before the arrival', async () => {
   await renderApp(
-    createCoffeeRows({
+    createDeliveryRows({
       levels: { '2027-03-01': 5 },
       assumedDailyUse: 1,
       nextArrivalDate: '2027-03-09',
@@ -83,7 +83,7 @@ it('shows Short when the supply runs out 3 days before the arrival', async () =>
 
 it('opens the dial on the estimate, and saves it as a reading on Confirm', async () => {
   const { api } = await renderApp(
-    createCoffeeRows({ levels: { '2027-02-27': 20 }, assumedDailyUse: 2 }),
+    createDeliveryRows({ levels: { '2027-02-27': 20 }, assumedDailyUse: 2 }),
   );
   await openDelivery();
 
@@ -103,7 +103,7 @@ it('opens the dial on the estimate, and saves it as a reading on Confirm', async
 
 it('raises the confidence to good with a fifth reading 15 days after the first', async () => {
   const levels = { '2027-02-14': 30, '2027-02-17': 27, '2027-02-20': 24, '2027-02-24': 20 };
-  await renderApp(createCoffeeRows({ levels }));
+  await renderApp(createDeliveryRows({ levels }));
   await openDelivery();
   expect(screen.getByText('Confidence: fair')).toBeOnTheScreen();
 
@@ -127,7 +127,7 @@ it('opens the Paywall instead of adding a fourth delivery to a free account', as
 it('schedules one reminder at 09:00, two days before the order date of a saved delivery', async () => {
   const app = await renderApp({ deliveries: [], readings: [] });
   await pressButton('Add your first delivery');
-  await fillFields(TEA_FIELDS);
+  await fillFields(REQUIRED_FIELDS);
   await pickDate('Next order date', '2027-03-06');
 
   await pressButton('Save');
@@ -137,7 +137,7 @@ it('schedules one reminder at 09:00, two days before the order date of a saved d
 
 it('adds the price of a skipped box to the skipped total only', async () => {
   await renderApp({
-    ...createCoffeeRows({ pricePerBox: 25 }),
+    ...createDeliveryRows({ pricePerBox: 25 }),
     ledgerEntries: [
       createLedgerEntry({ kind: 'skip', valueSaved: 10 }),
       createLedgerEntry({ kind: 'defer', daysDeferred: 6, valueSaved: 5 }),

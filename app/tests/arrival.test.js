@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { syncRemoteEdit } from './support/deviceEvents';
 import { getButton, getFieldError, queryButton } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import {
   doublePressButton,
   fillFields,
@@ -11,11 +11,11 @@ import {
   toggleSwitch,
 } from './support/userActions';
 
-const getLeftField = () => screen.getByLabelText('Left before it arrived');
+const getRemainingField = () => screen.getByLabelText('Left before it arrived');
 
 async function openSheet(deliveryFields, now = '2027-03-11T18:00') {
   const app = await renderApp({
-    ...createCoffeeRows({ levels: { '2027-03-01': 22 }, ...deliveryFields }),
+    ...createDeliveryRows({ levels: { '2027-03-01': 22 }, ...deliveryFields }),
     now,
   });
   await pressButton('Box arrived');
@@ -27,7 +27,7 @@ describe('Box arrived', () => {
     await openSheet();
 
     expect(getButton('Arrived on: Today')).toBeOnTheScreen();
-    expect(getLeftField()).toHaveDisplayValue('12');
+    expect(getRemainingField()).toHaveDisplayValue('12');
     expect(screen.getByText('12 left + 30 new = 42, more than one box')).toBeOnTheScreen();
   });
 
@@ -77,7 +77,7 @@ describe('Box arrived', () => {
 
     await pickDate('Arrived on', '2027-03-09');
 
-    expect(getLeftField()).toHaveDisplayValue('14');
+    expect(getRemainingField()).toHaveDisplayValue('14');
   });
 
   it('keeps a typed amount when a date is picked', async () => {
@@ -86,7 +86,7 @@ describe('Box arrived', () => {
 
     await pickDate('Arrived on', '2027-03-09');
 
-    expect(getLeftField()).toHaveDisplayValue('7');
+    expect(getRemainingField()).toHaveDisplayValue('7');
   });
 
   it('refuses an invalid amount beside the field, and shows no new level', async () => {

@@ -3,7 +3,7 @@ import { createLedgerEntry, createReading, createUser } from './factories';
 import { createDeliveries, createExportText, createReadings } from './support/accountFixtures';
 import { getButton, getHeading, queryButton } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import { doublePressButton, openTab, pressButton } from './support/userActions';
 
 const EMPTY_ACCOUNT = { deliveries: [], readings: [] };
@@ -28,14 +28,17 @@ const getPreview = () => getHeading('New to your account').parent;
 
 describe('export, while offline', () => {
   it('keeps a name with a comma and quotes in one cell of a UTF-8 file', async () => {
-    const { content } = await exportFile(/^Export CSV/, createCoffeeRows({ name: 'Café, "dark"' }));
+    const { content } = await exportFile(
+      /^Export CSV/,
+      createDeliveryRows({ name: 'Café, "dark"' }),
+    );
 
     expect(content).toMatch(/^\uFEFFrecordType,name,/);
     expect(content).toContain('delivery,"Café, ""dark""",');
   });
 
   it('keeps a name that looks like a formula as text', async () => {
-    const { content } = await exportFile(/^Export CSV/, createCoffeeRows({ name: '=1+1' }));
+    const { content } = await exportFile(/^Export CSV/, createDeliveryRows({ name: '=1+1' }));
 
     expect(content).toContain(`delivery,"'=1+1",`);
   });

@@ -10,18 +10,18 @@ import {
   queryButton,
 } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import {
   doublePressButton,
   fillFields,
   openDelivery,
   pickDate,
   pressButton,
+  recordSkip,
   selectOption,
-  skipBox,
 } from './support/userActions';
 
-const SHORT_ROWS = createCoffeeRows({ levels: { '2027-03-01': 9 } });
+const SHORT_ROWS = createDeliveryRows({ levels: { '2027-03-01': 9 } });
 
 describe('I deferred', () => {
   async function openSheet(options) {
@@ -110,7 +110,7 @@ describe('I deferred', () => {
 describe('I skipped', () => {
   it('returns a monthly order to the 31st after February', async () => {
     await renderApp({
-      ...createCoffeeRows({
+      ...createDeliveryRows({
         levels: { '2027-01-20': 30 },
         intervalMonths: 1,
         anchorDay: 31,
@@ -123,7 +123,7 @@ describe('I skipped', () => {
 
     const orderDateTexts = [];
     for (let skipCount = 0; skipCount < 3; skipCount += 1) {
-      await skipBox();
+      await recordSkip();
       orderDateTexts.push(...listTexts(/^Order date/));
     }
 
@@ -170,9 +170,9 @@ describe('Keep this box', () => {
 });
 
 describe('pausing', () => {
-  const PAUSED_ROWS = createCoffeeRows({ pausedAt: toInstant('2027-03-01T07:00') });
+  const PAUSED_ROWS = createDeliveryRows({ pausedAt: toInstant('2027-03-01T07:00') });
 
-  async function pauseCoffee() {
+  async function pauseDelivery() {
     const app = await renderApp();
     await openDelivery();
     await pressButton('I paused it');
@@ -180,7 +180,7 @@ describe('pausing', () => {
   }
 
   it('replaces the verdict with the run-out date', async () => {
-    await pauseCoffee();
+    await pauseDelivery();
 
     expect(screen.queryByText('Push back by 18 days')).toBeNull();
     expect(screen.getByText('Your supply runs out on Wed, Mar 31.')).toBeOnTheScreen();
@@ -188,7 +188,7 @@ describe('pausing', () => {
   });
 
   it('replaces the reminder with one to resume', async () => {
-    const { device } = await pauseCoffee();
+    const { device } = await pauseDelivery();
 
     expect(await device.notifier.listPending()).toMatchObject([
       { title: 'Coffee: time to resume' },

@@ -11,11 +11,11 @@ import {
   queryHeading,
 } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows, createDailyLevels } from './support/screenFixtures';
+import { createDailyLevels, createDeliveryRows } from './support/screenFixtures';
 import { fillFields, openDelivery, pressButton, recordLevel } from './support/userActions';
 
 async function openDetail(deliveryFields, options) {
-  const app = await renderApp({ ...createCoffeeRows(deliveryFields), ...options });
+  const app = await renderApp({ ...createDeliveryRows(deliveryFields), ...options });
   await openDelivery();
   return app;
 }

@@ -3,7 +3,7 @@ import { createDelivery, createReading, toInstant } from './factories';
 import { reopenApp, syncRemoteDelete } from './support/deviceEvents';
 import { getButton, getHeading, getTimeline } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import {
   doublePressButton,
   dragDial,
@@ -75,7 +75,7 @@ describe('setting the level', () => {
     ['Less', 30, '29'],
     ['More', 2.5, '2.6'],
   ])('steps with %s in a package of %d', async (label, packageQty, expectedText) => {
-    await openDial(createCoffeeRows({ packageQty, levels: { '2027-03-01': packageQty } }));
+    await openDial(createDeliveryRows({ packageQty, levels: { '2027-03-01': packageQty } }));
 
     await pressButton(label);
 
@@ -157,7 +157,7 @@ describe('setting the level', () => {
 describe('the estimate', () => {
   it('is saved unrounded when confirmed', async () => {
     const { api } = await openDial({
-      ...createCoffeeRows({ assumedDailyUse: 0.03125 }),
+      ...createDeliveryRows({ assumedDailyUse: 0.03125 }),
       now: '2027-03-02T08:00',
     });
     expect(getAmountField()).toHaveDisplayValue('30');
@@ -205,7 +205,9 @@ describe('the estimate', () => {
 
   it('can be confirmed in a locale whose decimal mark is neither dot nor comma', async () => {
     const locale = { languageTag: 'ar-EG', decimalSeparator: '٫', currencyCode: 'EGP' };
-    const { api } = await openDial(createCoffeeRows({ levels: { '2027-03-01': 2.5 } }), { locale });
+    const { api } = await openDial(createDeliveryRows({ levels: { '2027-03-01': 2.5 } }), {
+      locale,
+    });
 
     await pressButton('Confirm');
 
@@ -223,7 +225,7 @@ describe('the estimate', () => {
 
 describe('a level well above the estimate', () => {
   const OVERDUE_OPTIONS = {
-    ...createCoffeeRows({ levels: { '2027-03-01': 14 } }),
+    ...createDeliveryRows({ levels: { '2027-03-01': 14 } }),
     now: '2027-03-13T08:00',
   };
 
@@ -261,7 +263,7 @@ describe('a level well above the estimate', () => {
   });
 
   it('restarts the fit and moves no date when the user added more', async () => {
-    const { api } = await renderApp(createCoffeeRows({ levels: { '2027-02-27': 10 } }));
+    const { api } = await renderApp(createDeliveryRows({ levels: { '2027-02-27': 10 } }));
     await recordLevel('20');
     expect(getHeading('Did you add more?')).toBeOnTheScreen();
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { listNotificationTimes, syncRemoteDelete, syncRemoteEdit } from './support/deviceEvents';
 import { getButton, getFieldError, getHeading } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import {
   fillFields,
   openDelivery,
@@ -14,7 +14,7 @@ import {
 } from './support/userActions';
 
 async function openEditor(deliveryFields) {
-  const app = await renderApp(createCoffeeRows(deliveryFields));
+  const app = await renderApp(createDeliveryRows(deliveryFields));
   await openDelivery();
   await pressButton('Edit');
   return app;

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { createLedgerEntry, createPaidUser, toInstant } from './factories';
 import { getHeading, getLedgerTotal, listTexts } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import {
   fillFields,
   openDelivery,
   openTab,
   pressBack,
   pressButton,
-  skipBox,
+  recordSkip,
 } from './support/userActions';
 
 const getMonthlyCommitment = () => screen.getByText('Monthly commitment').parent;
@@ -33,7 +33,7 @@ describe('totals', () => {
   });
 
   it('rounds a deferral to the minor unit of its currency', async () => {
-    await renderApp(createCoffeeRows({ pricePerBox: 1000, currency: 'JPY' }));
+    await renderApp(createDeliveryRows({ pricePerBox: 1000, currency: 'JPY' }));
 
     await pressButton('I deferred');
     await fillFields({ 'Days deferred': '10' });
@@ -46,12 +46,12 @@ describe('totals', () => {
   it('values each skip at the price of its time', async () => {
     await renderApp();
     await openDelivery();
-    await skipBox();
+    await recordSkip();
     await pressButton('Edit');
     await fillFields({ 'Price per box': '30' });
     await pressButton('Save');
 
-    await skipBox();
+    await recordSkip();
     await pressBack();
     await openTab('Ledger');
 
@@ -61,7 +61,7 @@ describe('totals', () => {
   it('keeps a skip after its delivery is deleted', async () => {
     await renderApp();
     await openDelivery();
-    await skipBox();
+    await recordSkip();
 
     await pressButton('Edit');
     await pressButton('Delete delivery');
@@ -79,7 +79,7 @@ describe('the monthly commitment', () => {
     ['$30.00', { intervalMonths: 1, anchorDay: 8 }],
     ['$0.00', { pausedAt: '2027-02-20T08:00:00.000Z' }],
   ])('is %s for a box at $30 with %j', async (expectedText, deliveryFields) => {
-    await openLedger(createCoffeeRows({ pricePerBox: 30, ...deliveryFields }));
+    await openLedger(createDeliveryRows({ pricePerBox: 30, ...deliveryFields }));
 
     expect(getMonthlyCommitment()).toHaveAccessibleName(`Monthly commitment ${expectedText}`);
   });

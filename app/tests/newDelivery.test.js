@@ -3,7 +3,7 @@ import { createDeliveries } from './support/accountFixtures';
 import { syncRemoteChange } from './support/deviceEvents';
 import { getButton, getFieldError, getTimeline } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { TEA_FIELDS } from './support/screenFixtures';
+import { REQUIRED_FIELDS } from './support/screenFixtures';
 import {
   doublePressButton,
   fillFields,
@@ -21,8 +21,8 @@ async function openEditor(deviceOverrides) {
   return app;
 }
 
-async function saveTea(textByLabel) {
-  await fillFields({ ...TEA_FIELDS, ...textByLabel });
+async function saveDelivery(textByLabel) {
+  await fillFields({ ...REQUIRED_FIELDS, ...textByLabel });
   await pressButton('Save');
 }
 
@@ -30,7 +30,7 @@ describe('saving', () => {
   it('stores the delivery with its first reading, and opens its verdict', async () => {
     const { api } = await openEditor();
 
-    await saveTea({ 'Amount left now': '24', 'Daily use (optional)': '1' });
+    await saveDelivery({ 'Amount left now': '24', 'Daily use (optional)': '1' });
 
     expect(api.listRows('deliveries')).toMatchObject([
       {
@@ -51,7 +51,7 @@ describe('saving', () => {
 
   it('saves once on a double tap', async () => {
     const { api } = await openEditor();
-    await fillFields(TEA_FIELDS);
+    await fillFields(REQUIRED_FIELDS);
 
     await doublePressButton('Save');
 
@@ -61,7 +61,7 @@ describe('saving', () => {
   it('warns of a level above one box, and saves it', async () => {
     const { api } = await openEditor();
 
-    await fillFields({ ...TEA_FIELDS, 'Amount left now': '45' });
+    await fillFields({ ...REQUIRED_FIELDS, 'Amount left now': '45' });
     expect(screen.getByText('That’s more than one box (30 bags).')).toBeOnTheScreen();
     await pressButton('Save');
 
@@ -74,7 +74,7 @@ describe('saving', () => {
       await syncRemoteChange(app, { table: 'deliveries', payload });
     }
 
-    await saveTea();
+    await saveDelivery();
 
     expect(screen.getByText(/^The free plan covers 3 deliveries/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tea');
@@ -102,7 +102,7 @@ describe('invalid input', () => {
   ])('keeps %s "%s" and says beside it what to enter', async (label, text, expectedMessage) => {
     const { api } = await openEditor();
 
-    await saveTea({ [label]: text });
+    await saveDelivery({ [label]: text });
 
     expect(getFieldError(label)).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
@@ -113,7 +113,7 @@ describe('invalid input', () => {
     await openEditor();
     await pickDate('Next arrival date', '2027-03-05');
 
-    await saveTea();
+    await saveDelivery();
 
     expect(getFieldError('Next arrival date')).toHaveTextContent(
       'Choose the order date or a later day.',
@@ -130,7 +130,7 @@ describe('invalid input', () => {
 
   it('saves everything that was typed once the invalid field is corrected', async () => {
     const { api } = await openEditor();
-    await saveTea({ 'Price per box': 'abc' });
+    await saveDelivery({ 'Price per box': 'abc' });
 
     await fillFields({ 'Price per box': '9' });
     await pressButton('Save');
@@ -148,7 +148,7 @@ describe('numbers', () => {
   ])('reads decimal and grouping marks in $locale.languageTag', async ({ locale, groupedText }) => {
     const { api } = await openEditor({ locale });
 
-    await saveTea({
+    await saveDelivery({
       'Daily use (optional)': '1,5',
       'Price per box': '1.5',
       'Amount in a box': groupedText,
@@ -171,7 +171,7 @@ describe('numbers', () => {
     await openEditor();
     await pickDate('Next order date', '2027-03-01');
 
-    await saveTea({ 'Amount left now': '0.3', 'Daily use (optional)': '0.1' });
+    await saveDelivery({ 'Amount left now': '0.3', 'Daily use (optional)': '0.1' });
 
     expect(getTimeline()).toHaveAccessibleName('Timeline. Runs out Mar 4. Arrives Mar 4');
     expect(screen.getByText('Tight')).toBeOnTheScreen();
@@ -191,7 +191,7 @@ describe('shortcuts', () => {
 
   it('keeps a typed name and unit when a preset is chosen', async () => {
     const { api } = await openEditor();
-    await fillFields(TEA_FIELDS);
+    await fillFields(REQUIRED_FIELDS);
 
     await selectOption('Coffee');
     await pressButton('Save');
@@ -205,7 +205,7 @@ describe('shortcuts', () => {
     await openEditor();
     await selectOption('Days per box');
 
-    await saveTea({ 'One box lasts me (optional)': '15' });
+    await saveDelivery({ 'One box lasts me (optional)': '15' });
 
     expect(screen.getByText('2 bags a day')).toBeOnTheScreen();
   });
@@ -219,7 +219,7 @@ describe('the schedule', () => {
     await openEditor();
     await selectOption(unit);
 
-    await saveTea({ 'A box every': count });
+    await saveDelivery({ 'A box every': count });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

@@ -9,7 +9,7 @@ import {
 } from './support/deviceEvents';
 import { getButton, getHeading, queryButton, queryHeading } from './support/queries';
 import { launchApp, renderApp, settleApp } from './support/renderApp';
-import { createCoffeeRows, createNamedRows, TEA_FIELDS } from './support/screenFixtures';
+import { createDeliveryRows, createNamedRows, REQUIRED_FIELDS } from './support/screenFixtures';
 import {
   fillFields,
   openDelivery,
@@ -19,7 +19,7 @@ import {
   recordLevel,
 } from './support/userActions';
 
-const COFFEE_ID = createDelivery().id;
+const DELIVERY_ID = createDelivery().id;
 
 describe('the permission', () => {
   async function saveFirstDelivery() {
@@ -29,7 +29,7 @@ describe('the permission', () => {
       notificationPermission: 'undetermined',
     });
     await pressButton('Add your first delivery');
-    await fillFields(TEA_FIELDS);
+    await fillFields(REQUIRED_FIELDS);
     await pressButton('Save');
     return app;
   }
@@ -99,7 +99,7 @@ describe('the pending reminder', () => {
 
   it('is followed by those of the next two orders when the user leaves the app', async () => {
     const app = await renderApp({
-      ...createCoffeeRows({
+      ...createDeliveryRows({
         levels: { '2027-01-02': 30 },
         nextProcessDate: '2027-01-08',
         nextArrivalDate: '2027-01-11',
@@ -144,7 +144,7 @@ describe('a tap on a notification', () => {
     const app = await renderApp();
     await pressButton('I deferred');
 
-    await tapNotification(app, { deliveryId: COFFEE_ID });
+    await tapNotification(app, { deliveryId: DELIVERY_ID });
 
     expect(getButton('Show working')).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('a tap on a notification', () => {
   it('opens the delivery from a cold start, with Today behind it', async () => {
     const app = await renderApp();
 
-    await relaunchFromNotification(app, { deliveryId: COFFEE_ID });
+    await relaunchFromNotification(app, { deliveryId: DELIVERY_ID });
     expect(getButton('Show working')).toBeOnTheScreen();
 
     await pressBack();
@@ -163,7 +163,7 @@ describe('a tap on a notification', () => {
   it('opens the dial for Record level from a cold start', async () => {
     const app = await renderApp();
 
-    await relaunchFromNotification(app, { deliveryId: COFFEE_ID, action: 'recordLevel' });
+    await relaunchFromNotification(app, { deliveryId: DELIVERY_ID, action: 'recordLevel' });
 
     expect(screen.getByLabelText('Amount left')).toHaveDisplayValue('30');
   });
@@ -172,7 +172,7 @@ describe('a tap on a notification', () => {
     const app = await renderApp();
     await suspendApp(app, '2027-03-06T09:05');
 
-    await tapNotification(app, { deliveryId: COFFEE_ID, action: 'recordLevel' });
+    await tapNotification(app, { deliveryId: DELIVERY_ID, action: 'recordLevel' });
     await resumeApp(app);
 
     expect(screen.getByLabelText('Amount left')).toHaveDisplayValue('25');
@@ -202,7 +202,7 @@ describe('a tap on a notification', () => {
     await pressButton('Add delivery');
     await fillFields({ Name: 'Tea' });
 
-    await tapNotification(app, { deliveryId: COFFEE_ID });
+    await tapNotification(app, { deliveryId: DELIVERY_ID });
     await pressBack();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tea');

@@ -4,8 +4,8 @@ import { listNotificationTimes, reopenApp } from './support/deviceEvents';
 import { getButton, listTexts, queryButton } from './support/queries';
 import { advanceTime, renderApp } from './support/renderApp';
 import {
-  createCoffeeRows,
   createDailyLevels,
+  createDeliveryRows,
   createNamedRows,
   createShelfRows,
 } from './support/screenFixtures';
@@ -33,7 +33,7 @@ describe('on the free tier', () => {
 describe('Cadence Fit', () => {
   async function openFittedDelivery() {
     const app = await renderPaidApp(
-      createCoffeeRows({
+      createDeliveryRows({
         levels: { '2027-02-17': 30, '2027-02-21': 28, '2027-02-25': 26, '2027-03-01': 24 },
         intervalMonths: 1,
         anchorDay: 8,
@@ -44,7 +44,7 @@ describe('Cadence Fit', () => {
   }
 
   it('says how many more readings it needs', async () => {
-    await renderPaidApp(createCoffeeRows({ levels: createDailyLevels(3) }));
+    await renderPaidApp(createDeliveryRows({ levels: createDailyLevels(3) }));
 
     await openDelivery();
 
@@ -119,7 +119,7 @@ describe('reminder timing', () => {
   });
 
   it('returns to the default', async () => {
-    const app = await renderPaidApp(createCoffeeRows({ leadDaysOverride: 5 }));
+    const app = await renderPaidApp(createDeliveryRows({ leadDaysOverride: 5 }));
     await openDelivery();
 
     await pressButton('Use my default reminder');
@@ -129,7 +129,7 @@ describe('reminder timing', () => {
 
   it('says why when the delivery cannot be saved', async () => {
     await renderPaidApp(
-      createCoffeeRows({ nextProcessDate: '2027-03-12', nextArrivalDate: '2027-03-11' }),
+      createDeliveryRows({ nextProcessDate: '2027-03-12', nextArrivalDate: '2027-03-11' }),
     );
     await openDelivery();
 

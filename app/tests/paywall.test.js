@@ -3,7 +3,7 @@ import { unavailableBilling } from '../src/services/device/unavailableBilling';
 import { reconnectDevice } from './support/deviceEvents';
 import { getButton, getHeading, listTexts, queryButton } from './support/queries';
 import { advanceTime, renderApp } from './support/renderApp';
-import { createNamedRows, TEA_FIELDS } from './support/screenFixtures';
+import { createNamedRows, REQUIRED_FIELDS } from './support/screenFixtures';
 import { fillFields, openTab, pressButton, selectOption } from './support/userActions';
 
 const BILLING_FAILURE = 'The store didn’t finish that. Check your connection and try again.';
@@ -88,7 +88,7 @@ describe('a purchase', () => {
 
     await pressButton('Purchase');
     await pressButton('Add your delivery');
-    await fillFields(TEA_FIELDS);
+    await fillFields(REQUIRED_FIELDS);
     await pressButton('Save');
 
     expect(api.listRows('deliveries')).toHaveLength(4);

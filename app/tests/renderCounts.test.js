@@ -28,7 +28,7 @@ jest.mock('../src/navigation/StackNavigator', () => {
 const listRenderedCardNames = () =>
   DeliveryOverview.mock.calls.map(([{ summary }]) => summary.delivery.name);
 
-function renderFiveCards() {
+function renderTodayCards() {
   return renderApp({
     user: createPaidUser(),
     ...createNamedRows(['Coffee', 'Oats', 'Razors', 'Soap', 'Tea']),
@@ -36,7 +36,7 @@ function renderFiveCards() {
 }
 
 it('renders one card, once, after an offline reading', async () => {
-  const { api } = await renderFiveCards();
+  const { api } = await renderTodayCards();
   api.setOffline(true);
   DeliveryOverview.mockClear();
 
@@ -51,7 +51,7 @@ it.each([
 ])(
   'renders one card, once, when a reading syncs and its card %s',
   async (_description, amountText) => {
-    const { api } = await renderFiveCards();
+    const { api } = await renderTodayCards();
     DeliveryOverview.mockClear();
 
     await recordLevel(amountText, 'Oats');
@@ -62,7 +62,7 @@ it.each([
 );
 
 it('renders nothing outside the sheet during a drag of the dial', async () => {
-  await renderFiveCards();
+  await renderTodayCards();
   await pressButton('Record level for Oats');
   expect(mockHandleScreenCommit).toHaveBeenCalled();
   mockHandleScreenCommit.mockClear();

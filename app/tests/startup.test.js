@@ -13,7 +13,7 @@ beforeEach(() => {
 
 describe('start-up', () => {
   /** Launches the app, and returns the function that lets it read the session token. */
-  async function launchWithSlowKeychain() {
+  async function launchWithPendingToken() {
     const { device } = createAppDevice();
     let resolveToken;
     const token = new Promise((resolve) => (resolveToken = resolve));
@@ -24,7 +24,7 @@ describe('start-up', () => {
   }
 
   it('keeps the splash screen, and renders no sign-in, until the store is loaded', async () => {
-    const { hideSplashScreen } = await launchWithSlowKeychain();
+    const { hideSplashScreen } = await launchWithPendingToken();
 
     expect(hideSplashScreen).not.toHaveBeenCalled();
     expect(listTexts(/./)).toEqual([]);
@@ -48,7 +48,7 @@ describe('start-up', () => {
   });
 
   it('goes from the splash screen to Today', async () => {
-    const { hideSplashScreen, releaseToken } = await launchWithSlowKeychain();
+    const { hideSplashScreen, releaseToken } = await launchWithPendingToken();
 
     await settleApp(releaseToken);
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createUser } from './factories';
 import { reopenApp } from './support/deviceEvents';
-import { getButton, getHeading, listTexts } from './support/queries';
+import { getButton, listTexts } from './support/queries';
 import { advanceTime, renderApp } from './support/renderApp';
-import { createCoffeeRows, createNamedRows, createShelfRows } from './support/screenFixtures';
-import { fillFields, openDelivery, openTab, pressBack, pressButton } from './support/userActions';
+import { createDeliveryRows, createShelfRows } from './support/screenFixtures';
 
 const OK_LEVELS = { '2027-03-01': 12 };
 
@@ -60,7 +59,7 @@ describe('advice', () => {
     [9, /^Bring it forward by 3 days\. Change the order date to Fri, Mar 5\./],
     [2, /^Buy 8 pods to cover the gap\.$/],
   ])('says what to do with %d pods left', async (level, expectedPattern) => {
-    await renderApp(createCoffeeRows({ levels: { '2027-03-01': level } }));
+    await renderApp(createDeliveryRows({ levels: { '2027-03-01': level } }));
 
     expect(screen.getByText(expectedPattern)).toBeOnTheScreen();
   });
@@ -113,7 +112,7 @@ describe('Quiet Days', () => {
   const getQuietDays = () => screen.getByText(/^Quiet Days?$/).parent.parent;
 
   it('counts a day on which nothing needs attention once', async () => {
-    const app = await renderApp(createCoffeeRows({ levels: OK_LEVELS }));
+    const app = await renderApp(createDeliveryRows({ levels: OK_LEVELS }));
 
     await reopenApp(app, '2027-03-01T18:00');
 
@@ -121,7 +120,7 @@ describe('Quiet Days', () => {
   });
 
   it('does not count the days on which the app was not opened', async () => {
-    const app = await renderApp(createCoffeeRows({ levels: OK_LEVELS }));
+    const app = await renderApp(createDeliveryRows({ levels: OK_LEVELS }));
 
     await reopenApp(app, '2027-03-04T08:00');
 
@@ -132,58 +131,5 @@ describe('Quiet Days', () => {
     await renderApp({ user: createUser({ quietDaysCount: 7 }) });
 
     expect(getQuietDays()).toHaveAccessibleName(/^7 Quiet Days /);
-  });
-});
-
-describe('the Shelf tab', () => {
-  it('sorts the deliveries by name', async () => {
-    await renderApp(createNamedRows(['Soap', 'beans', 'Coffee']));
-
-    await openTab('Shelf');
-
-    expect(listTexts(/^(Soap|beans|Coffee)$/)).toEqual(['beans', 'Coffee', 'Soap']);
-  });
-
-  it('reads a row as its arrival, status, slack and run-out date', async () => {
-    await renderApp();
-
-    await openTab('Shelf');
-
-    expect(getButton(/^Coffee/)).toHaveAccessibleName(
-      'Coffee Arrives Mar 11 Early 20 days to spare Runs out Mar 31',
-    );
-  });
-
-  it('shows a reading that was recorded on the opened delivery', async () => {
-    await renderApp();
-    await openTab('Shelf');
-    await openDelivery();
-
-    await pressButton('Record level');
-    await fillFields({ 'Amount left': '9' });
-    await pressButton('Confirm');
-    await pressBack();
-
-    expect(getButton(/^Coffee/)).toHaveAccessibleName(
-      'Coffee Arrives Mar 11 Short 1 day short Runs out Mar 10',
-    );
-  });
-
-  it('opens an empty editor from the add button', async () => {
-    await renderApp();
-    await openTab('Shelf');
-
-    await pressButton('Add delivery');
-
-    expect(screen.getByLabelText('Name')).toHaveProp('value', '');
-  });
-
-  it('says what to do when it is empty', async () => {
-    await renderApp({ deliveries: [], readings: [] });
-
-    await openTab('Shelf');
-
-    expect(getHeading('Your shelf is empty')).toBeOnTheScreen();
-    expect(getButton('Add your first delivery')).toBeOnTheScreen();
   });
 });

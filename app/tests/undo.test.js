@@ -4,7 +4,7 @@ import { toInstant } from './factories';
 import { syncRemoteDelete } from './support/deviceEvents';
 import { getButton, getTimeline, queryButton } from './support/queries';
 import { advanceTime, renderApp } from './support/renderApp';
-import { createCoffeeRows } from './support/screenFixtures';
+import { createDeliveryRows } from './support/screenFixtures';
 import { openDelivery, pressButton, recordLevel } from './support/userActions';
 
 /** Returns the account's rows without the fields that every write sets. */
@@ -27,7 +27,7 @@ it.each([
   { labels: ['I paused it'] },
   { labels: ['Resume', 'Resume'], pausedAt: toInstant('2027-02-20T08:00') },
 ])('restores the account after $labels.0 has synced', async ({ labels, ...deliveryFields }) => {
-  const { api } = await renderApp(createCoffeeRows(deliveryFields));
+  const { api } = await renderApp(createDeliveryRows(deliveryFields));
   const accountBefore = readAccount(api);
   await openDelivery();
   for (const label of labels) await pressButton(label);
@@ -40,7 +40,7 @@ it.each([
 
 it('shows the level and the dates from before an arrival, while offline', async () => {
   const { api } = await renderApp({
-    ...createCoffeeRows({ levels: { '2027-03-01': 22 } }),
+    ...createDeliveryRows({ levels: { '2027-03-01': 22 } }),
     now: '2027-03-11T18:00',
   });
   api.setOffline(true);

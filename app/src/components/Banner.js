@@ -8,12 +8,13 @@ import Row from './layout/Row';
 import Touchable from './Touchable';
 
 /** A tinted notice. With `onAction`, the whole banner is a button that ends in `actionLabel`. */
-export default function Banner({ tone, icon = 'alert-circle', message, actionLabel, onAction }) {
+export default function Banner({ tone, icon, message, actionLabel, onAction }) {
   const { tones } = useTheme();
+  const defaultIcon = tone === 'info' ? 'information-circle' : 'alert-circle';
 
   const content = (
     <Row gap="compact" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon ?? defaultIcon} tone={tone} />
       <Column basis={0} gap="xs">
         <AppText variant="caption" tone={tone}>
           {message}

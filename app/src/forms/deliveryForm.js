@@ -67,6 +67,11 @@ export function toDeliveryValues({ delivery, locale }) {
   };
 }
 
+/** `delivery` is undefined for a new delivery, which has no earlier unit. */
+export function isNewUnit(delivery, unitLabel) {
+  return Boolean(delivery) && isUnitChanged(delivery, unitLabel);
+}
+
 /** Each way to give the use has its own field, so that switching between them loses no text. */
 export function getUsageFieldName({ usageMode, hasNewUnit }) {
   if (usageMode === 'daysPerBox') return 'daysPerBox';
@@ -101,7 +106,7 @@ const retailerUrlSchema = z
 
 /** The schema of the editor's `values`. `delivery` is undefined for a new delivery. */
 export function createDeliverySchema({ values, delivery, locale }) {
-  const hasNewUnit = Boolean(delivery) && isUnitChanged(delivery, values.unitLabel);
+  const hasNewUnit = isNewUnit(delivery, values.unitLabel);
   const usageFieldName = getUsageFieldName({ usageMode: values.usageMode, hasNewUnit });
 
   const shape = {

@@ -9,7 +9,7 @@ import { useOverlays } from './useOverlays';
 export function useDiscardConfirmation(hasChanges) {
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlays();
-  const isLeavingAllowedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   function confirmDiscard() {
     return requestConfirmation({
@@ -21,10 +21,10 @@ export function useDiscardConfirmation(hasChanges) {
   }
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return function allowLeaving() {
-    isLeavingAllowedRef.current = true;
+  return function disableConfirmation() {
+    isDisabledRef.current = true;
   };
 }

@@ -9,11 +9,11 @@ import SupplySection from '../components/editor/SupplySection';
 import SubmitButton from '../components/form/SubmitButton';
 import ScrollScreen from '../components/layout/ScrollScreen';
 import PermissionSheet from '../components/sheets/PermissionSheet';
-import { isUnitChanged } from '../domain/unit';
 import {
   createDeliverySchema,
   createNewDeliveryValues,
   getUsageFieldName,
+  isNewUnit,
   toDeliveryValues,
 } from '../forms/deliveryForm';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
@@ -48,13 +48,13 @@ export default function DeliveryEditorScreen({ navigation, route }) {
     control: form.control,
     name: ['unitLabel', 'usageMode'],
   });
-  const allowLeaving = useDiscardConfirmation(isDirty && (isNew || Boolean(delivery)));
-  const hasNewUnit = Boolean(delivery) && isUnitChanged(delivery, unitLabel);
+  const disableConfirmation = useDiscardConfirmation(isDirty && (isNew || Boolean(delivery)));
+  const hasNewUnit = isNewUnit(delivery, unitLabel);
   const errorCount = Object.keys(errors).length;
 
   function createDelivery(fields) {
     const newDeliveryId = actions.createDelivery(fields);
-    allowLeaving();
+    disableConfirmation();
     navigation.replace('DeliveryDetail', { deliveryId: newDeliveryId });
     if (deliveryCount === 0 && notificationPermission === 'undetermined') {
       openSheet(<PermissionSheet />);
@@ -63,7 +63,7 @@ export default function DeliveryEditorScreen({ navigation, route }) {
 
   function updateDelivery(fields) {
     actions.updateDelivery(deliveryId, fields);
-    allowLeaving();
+    disableConfirmation();
     navigation.goBack();
   }
 
@@ -90,7 +90,7 @@ export default function DeliveryEditorScreen({ navigation, route }) {
       <SupplySection form={form} isNew={isNew} hasNewUnit={hasNewUnit} />
       <ScheduleSection form={form} />
       <RetailerSection form={form} />
-      {delivery && <DeleteDeliveryButton delivery={delivery} onDeleted={allowLeaving} />}
+      {delivery && <DeleteDeliveryButton delivery={delivery} onDeleted={disableConfirmation} />}
     </ScrollScreen>
   );
 }

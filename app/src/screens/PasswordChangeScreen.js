@@ -19,11 +19,13 @@ export default function PasswordChangeScreen({ navigation }) {
   const form = useSchemaForm(() => passwordChangeSchema, {
     defaultValues: { currentPassword: '', password: '' },
   });
-  const allowLeaving = useDiscardConfirmation(useFormState({ control: form.control }).isDirty);
+  const disableConfirmation = useDiscardConfirmation(
+    useFormState({ control: form.control }).isDirty,
+  );
   const submission = useFormSubmit(form, async (passwords) => {
     await account.changePassword(passwords);
     showSnackbar({ message: 'Password saved.' });
-    allowLeaving();
+    disableConfirmation();
     // The user may have left during the request.
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -34,7 +36,7 @@ export default function PasswordChangeScreen({ navigation }) {
         <PasswordField
           form={form}
           name="currentPassword"
-          nextName="password"
+          nextFieldName="password"
           label="Current password"
           hint="Leave it empty if you just signed in with a code."
         />

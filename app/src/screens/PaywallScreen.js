@@ -73,9 +73,7 @@ export default function PaywallScreen({ navigation, route }) {
 
   const purchaseFooter = (
     <>
-      {OUTCOME_MESSAGES[outcome] && (
-        <Banner tone="info" icon="information-circle" message={OUTCOME_MESSAGES[outcome]} />
-      )}
+      {OUTCOME_MESSAGES[outcome] && <Banner tone="info" message={OUTCOME_MESSAGES[outcome]} />}
       {outcome === 'pending' ? (
         <Button label="Done" onPress={navigation.goBack} />
       ) : (

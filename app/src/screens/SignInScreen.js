@@ -32,11 +32,10 @@ export default function SignInScreen({ navigation }) {
       {expiredSessionEmail && (
         <Banner
           tone="info"
-          icon="information-circle"
           message="You were signed out. Sign in again, and any changes waiting on this phone will sync."
         />
       )}
-      <EmailField form={form} nextName="password" />
+      <EmailField form={form} nextFieldName="password" />
       <PasswordField form={form} returnKeyType="go" onSubmitEditing={submission.runAction} />
       <Column gap="xs">
         <SubmitButton label="Sign in" submission={submission} />

@@ -23,7 +23,7 @@ export default function SignUpScreen({ route }) {
         title="Create your account"
         description={`Free for up to ${LIMITS.freeDeliveryCount} deliveries. Tideover never connects to a retailer or a bank. By signing up you accept the terms of use.`}
       />
-      <EmailField form={form} nextName="password" />
+      <EmailField form={form} nextFieldName="password" />
       <PasswordField isNew form={form} returnKeyType="go" onSubmitEditing={submission.runAction} />
       <LegalLinks />
     </ScrollScreen>

@@ -3,7 +3,7 @@ import { createDelivery, createReading, toInstant } from '../factories';
 import { createDeliveries } from './accountFixtures';
 
 /** The editor's required fields, by label. */
-export const TEA_FIELDS = {
+export const REQUIRED_FIELDS = {
   Name: 'Tea',
   'Amount in a box': '30',
   Unit: 'bags',
@@ -12,7 +12,7 @@ export const TEA_FIELDS = {
 };
 
 /** Returns the rows of the default delivery. `levels` maps a date to its reading at 08:00. */
-export function createCoffeeRows({ levels = { '2027-03-01': 30 }, ...deliveryFields } = {}) {
+export function createDeliveryRows({ levels = { '2027-03-01': 30 }, ...deliveryFields } = {}) {
   return {
     deliveries: [createDelivery(deliveryFields)],
     readings: Object.entries(levels).map(([date, remaining]) =>

@@ -52,7 +52,7 @@ export async function recordLevel(amountText, deliveryName = 'Coffee') {
 }
 
 /** Logs a skip with its prefilled date. */
-export async function skipBox() {
+export async function recordSkip() {
   await pressButton('I skipped');
   await pressButton('Save');
 }

@@ -67,12 +67,13 @@ export default function DepletionPlot({ series, packageQty, width }) {
   const hasMiddleLabel = right - left >= MIN_WIDTH_FOR_MIDDLE_LABEL;
   const isDense = points.length > DENSE_POINT_COUNT;
 
-  const toX = (day) => left + ((day - firstDay) / (lastDay - firstDay)) * (right - left);
-  const toY = (level) => PLOT_BOTTOM - (level / levelTicks.at(-1)) * (PLOT_BOTTOM - PLOT_TOP);
+  const scaleDay = (day) => left + ((day - firstDay) / (lastDay - firstDay)) * (right - left);
+  const scaleLevel = (level) =>
+    PLOT_BOTTOM - (level / levelTicks.at(-1)) * (PLOT_BOTTOM - PLOT_TOP);
   const line = {
-    x1: toX(trend.startDay),
-    y1: toY(trend.startRemaining),
-    x2: toX(trend.zeroDay),
+    x1: scaleDay(trend.startDay),
+    y1: scaleLevel(trend.startRemaining),
+    x2: scaleDay(trend.zeroDay),
     y2: PLOT_BOTTOM,
   };
 
@@ -84,8 +85,14 @@ export default function DepletionPlot({ series, packageQty, width }) {
       />
       {levelTicks.map((level) => (
         <G key={level}>
-          <Line x1={left} x2={right} y1={toY(level)} y2={toY(level)} stroke={colors.border} />
-          <Label x={left - LABEL_GAP} y={toY(level) + 4} textAnchor="end">
+          <Line
+            x1={left}
+            x2={right}
+            y1={scaleLevel(level)}
+            y2={scaleLevel(level)}
+            stroke={colors.border}
+          />
+          <Label x={left - LABEL_GAP} y={scaleLevel(level) + 4} textAnchor="end">
             {formatNumber(level)}
           </Label>
         </G>
@@ -93,14 +100,19 @@ export default function DepletionPlot({ series, packageQty, width }) {
       {dayTicks.map(
         (day, index) =>
           (index !== 1 || hasMiddleLabel) && (
-            <Label key={day} x={toX(day)} y={PLOT_HEIGHT - 4} textAnchor={DAY_LABEL_ANCHORS[index]}>
+            <Label
+              key={day}
+              x={scaleDay(day)}
+              y={PLOT_HEIGHT - 4}
+              textAnchor={DAY_LABEL_ANCHORS[index]}
+            >
               {formatDate(addCalendarDays(startDate, day))}
             </Label>
           ),
       )}
       <DayMarker
         label="Today"
-        x={toX(todayDay)}
+        x={scaleDay(todayDay)}
         top={17}
         plotWidth={width}
         color={colors.textSecondary}
@@ -109,7 +121,7 @@ export default function DepletionPlot({ series, packageQty, width }) {
       {arrivalDay !== null && (
         <DayMarker
           label="Arrives"
-          x={toX(arrivalDay)}
+          x={scaleDay(arrivalDay)}
           top={0}
           plotWidth={width}
           color={colors.text}
@@ -119,8 +131,8 @@ export default function DepletionPlot({ series, packageQty, width }) {
       {points.map((point) => (
         <Circle
           key={point.day}
-          cx={toX(point.day)}
-          cy={toY(point.remaining)}
+          cx={scaleDay(point.day)}
+          cy={scaleLevel(point.remaining)}
           r={isDense ? 1.5 : 5}
           fill={tones.brand.text}
           stroke={colors.surface}

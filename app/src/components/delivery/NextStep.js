@@ -5,10 +5,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
+import Button from '../Button';
 import Icon from '../Icon';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
-import Button from '../Button';
 
 const PHASE_APPEARANCES = {
   upcoming: { icon: 'calendar-outline', tone: 'neutral' },

@@ -1,7 +1,7 @@
 import { describeInterval } from '../../domain/verdictText';
 import { useActionFeedback } from '../../hooks/useActionFeedback';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectIsPaid, selectUser } from '../../store/selectors';

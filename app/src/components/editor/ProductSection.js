@@ -15,14 +15,15 @@ export default function ProductSection({ form, isNew, nextFieldName }) {
     const previousPreset = CATEGORIES[form.getValues('category')];
     const preset = CATEGORIES[category];
 
-    function fillUnlessTyped(name, previousText, text = '') {
+    // Text that the user has typed is kept.
+    function setPresetText(name, previousText, text = '') {
       if (!['', previousText].includes(form.getValues(name))) return;
       form.setValue(name, text, { shouldDirty: true });
       form.clearErrors(name);
     }
 
-    fillUnlessTyped('name', previousPreset?.label, preset?.label);
-    fillUnlessTyped('unitLabel', previousPreset?.unitLabel, preset?.unitLabel);
+    setPresetText('name', previousPreset?.label, preset?.label);
+    setPresetText('unitLabel', previousPreset?.unitLabel, preset?.unitLabel);
   }
 
   return (
@@ -35,19 +36,25 @@ export default function ProductSection({ form, isNew, nextFieldName }) {
           options={CATEGORY_OPTIONS}
           onChange={isNew ? applyPreset : undefined}
         />
-        <TextField form={form} name="name" nextName="packageQty" label="Name" autoComplete="off" />
+        <TextField
+          form={form}
+          name="name"
+          nextFieldName="packageQty"
+          label="Name"
+          autoComplete="off"
+        />
         <FieldRow>
           <TextField
             form={form}
             name="packageQty"
-            nextName="unitLabel"
+            nextFieldName="unitLabel"
             label="Amount in a box"
             inputMode="decimal"
           />
           <TextField
             form={form}
             name="unitLabel"
-            nextName={nextFieldName}
+            nextFieldName={nextFieldName}
             label="Unit"
             placeholder="g, tablets…"
             autoCapitalize="none"

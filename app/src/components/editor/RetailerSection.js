@@ -11,14 +11,14 @@ export default function RetailerSection({ form }) {
           <TextField
             form={form}
             name="pricePerBox"
-            nextName="currency"
+            nextFieldName="currency"
             label="Price per box"
             inputMode="decimal"
           />
           <TextField
             form={form}
             name="currency"
-            nextName="retailerUrl"
+            nextFieldName="retailerUrl"
             label="Currency"
             autoCapitalize="characters"
             autoCorrect={false}

@@ -21,8 +21,9 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
     name: ['unitLabel', 'usageMode', 'packageQty', 'remaining'],
   });
   const packageQty = parseDecimal(packageText, decimalSeparator);
-  const asksForLevel = isNew || hasNewUnit;
-  const isOverstocked = asksForLevel && parseDecimal(remainingText, decimalSeparator) > packageQty;
+  const isLevelRequired = isNew || hasNewUnit;
+  const isOverstocked =
+    isLevelRequired && parseDecimal(remainingText, decimalSeparator) > packageQty;
   const usageFieldName = getUsageFieldName({ usageMode, hasNewUnit });
   const isDailyUse = usageMode === 'dailyUse';
 
@@ -32,15 +33,14 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
         {hasNewUnit && (
           <Banner
             tone="info"
-            icon="information-circle"
             message="The unit changed, so enter what is left and your use in the new unit. Earlier readings will no longer count."
           />
         )}
-        {asksForLevel && (
+        {isLevelRequired && (
           <TextField
             form={form}
             name="remaining"
-            nextName={usageFieldName}
+            nextFieldName={usageFieldName}
             label="Amount left now"
             suffix={unitLabel}
             inputMode="decimal"
@@ -57,7 +57,7 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
           key={usageFieldName}
           form={form}
           name={usageFieldName}
-          nextName="intervalCount"
+          nextFieldName="intervalCount"
           label={isDailyUse ? 'Daily use (optional)' : 'One box lasts me (optional)'}
           suffix={isDailyUse ? `${unitLabel} a day`.trim() : 'days'}
           hint="A guess is fine. Your readings will correct it."

@@ -7,13 +7,13 @@ import Caption from '../Caption';
 import FieldFrame from './FieldFrame';
 
 /**
- * The text field `name` of a react-hook-form `form`. The return key moves to `nextName`, or else
+ * The text field `name` of a react-hook-form `form`. The return key moves to `nextFieldName`, or else
  * calls `onSubmitEditing`. Inside a sheet, pass the device's `SheetTextInput` as `InputComponent`.
  */
 export default function TextField({
   form,
   name,
-  nextName,
+  nextFieldName,
   label,
   hint,
   suffix,
@@ -32,10 +32,10 @@ export default function TextField({
   // The error of a field that is no longer shown could not be corrected.
   useEffect(() => () => clearErrors(name), [clearErrors, name]);
 
-  const returnKeyProps = nextName && {
+  const returnKeyProps = nextFieldName && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(nextName),
+    onSubmitEditing: () => form.setFocus(nextFieldName),
   };
 
   function handleChangeText(text) {

@@ -23,7 +23,6 @@ export default function PlanPicker({ plansState, selectedPlan, onSelect }) {
     return (
       <Banner
         tone="info"
-        icon="information-circle"
         message="Tideover Pro is not available to buy yet. Everything in the free plan keeps working."
       />
     );

@@ -41,8 +41,8 @@ export default function AccountSection() {
   );
 
   async function signOut() {
-    if (await requestConfirmation(createSignOutDialog(unsyncedCount, formatQuantity)))
-      await account.signOut();
+    const dialogContent = createSignOutDialog(unsyncedCount, formatQuantity);
+    if (await requestConfirmation(dialogContent)) await account.signOut();
   }
 
   async function deleteAccount() {

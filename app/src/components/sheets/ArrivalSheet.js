@@ -50,8 +50,8 @@ export default function ArrivalSheet({ summary }) {
 
   function computePrefill(arrivalDate) {
     const prefill = prefillArrival({ delivery, readings, arrivalDate, now: clock.now() });
-    const shownLevel = roundForDisplay(prefill.remainingBeforeArrival);
-    return { ...prefill, text: toInputText(shownLevel, locale.decimalSeparator) };
+    const roundedLevel = roundForDisplay(prefill.remainingBeforeArrival);
+    return { ...prefill, text: toInputText(roundedLevel, locale.decimalSeparator) };
   }
 
   const [prefill, setPrefill] = useState(() => computePrefill(initialDate));

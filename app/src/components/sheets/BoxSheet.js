@@ -10,16 +10,19 @@ import Sheet from '../overlays/Sheet';
 export default function BoxSheet({ delivery, ...sheetProps }) {
   const { closeSheet, showSnackbar } = useOverlays();
   const { formatDate } = useFormatter();
-  const [arrivalDate] = useState(delivery.nextArrivalDate);
-  const hasBoxMoved = delivery.nextArrivalDate !== arrivalDate;
+  const [initialArrivalDate] = useState(delivery.nextArrivalDate);
+  const hasArrivalDateChanged = delivery.nextArrivalDate !== initialArrivalDate;
 
   useEffect(() => {
-    if (!hasBoxMoved) return;
+    if (!hasArrivalDateChanged) return;
     closeSheet();
     showSnackbar({ message: 'This box was just changed on another device.' });
-  }, [hasBoxMoved, closeSheet, showSnackbar]);
+  }, [hasArrivalDateChanged, closeSheet, showSnackbar]);
 
   return (
-    <Sheet subtitle={`${delivery.name}: the box due ${formatDate(arrivalDate)}`} {...sheetProps} />
+    <Sheet
+      subtitle={`${delivery.name}: the box due ${formatDate(initialArrivalDate)}`}
+      {...sheetProps}
+    />
   );
 }

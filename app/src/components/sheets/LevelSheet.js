@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { detectRestock } from '../../domain/restock';
 import { createLevelSchema, toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
-import { KEEP_USER_INPUT, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useReadings } from '../../hooks/useReadings';
+import { KEEP_USER_INPUT, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
@@ -21,12 +21,12 @@ const RESTOCK_QUESTIONS = {
   arrival: {
     title: 'Did the box arrive?',
     hint: 'That is well above the estimate. If the new box is part of it, the dates move on to the next box.',
-    yesLabel: 'Yes, it arrived',
+    confirmLabel: 'Yes, it arrived',
   },
   manualRestock: {
     title: 'Did you add more?',
     hint: 'That is well above the estimate. If you topped up, your use is measured again from here. No date moves.',
-    yesLabel: 'Yes, I added more',
+    confirmLabel: 'Yes, I added more',
   },
 };
 
@@ -37,7 +37,7 @@ export default function LevelSheet({ summary }) {
   const today = useSelector(selectToday);
   const readings = useReadings(delivery.id);
   const [isBackdated, setIsBackdated] = useState(false);
-  const [askedRestockKind, setAskedRestockKind] = useState(null);
+  const [pendingRestockKind, setPendingRestockKind] = useState(null);
   const estimate = forecast?.estimatedRemaining;
   const initialLevel = forecast ? roundForDisplay(estimate) : delivery.packageQty;
 
@@ -66,24 +66,25 @@ export default function LevelSheet({ summary }) {
     message: `Recorded ${formatQuantity(values.remaining, delivery.unitLabel)}.`,
   }));
 
-  function askOrSave(values) {
+  function handleConfirm(values) {
     const now = device.clock.now();
     const restockKind = detectRestock({ delivery, readings, now, ...toReading(values) });
-    return restockKind ? setAskedRestockKind(restockKind) : submission.runAction();
+    return restockKind ? setPendingRestockKind(restockKind) : submission.runAction();
   }
 
-  if (askedRestockKind) {
-    const { title, hint, yesLabel } = RESTOCK_QUESTIONS[askedRestockKind];
+  const headerProps = { title: 'How much is left?', subtitle: delivery.name };
+
+  if (pendingRestockKind) {
+    const { title, hint, confirmLabel } = RESTOCK_QUESTIONS[pendingRestockKind];
     return (
       <Sheet
-        title="How much is left?"
-        subtitle={delivery.name}
+        {...headerProps}
         footer={
           <>
             <SubmitButton
-              label={yesLabel}
+              label={confirmLabel}
               submission={submission}
-              onPress={() => submission.runAction(askedRestockKind)}
+              onPress={() => submission.runAction(pendingRestockKind)}
             />
             <Button variant="neutral" label="No, just save it" onPress={submission.runAction} />
             {/* Last, so that a double tap on Confirm does not answer the question. */}
@@ -91,7 +92,7 @@ export default function LevelSheet({ summary }) {
               isCompact
               variant="text"
               label="Change the amount"
-              onPress={() => setAskedRestockKind(null)}
+              onPress={() => setPendingRestockKind(null)}
             />
           </>
         }
@@ -103,13 +104,12 @@ export default function LevelSheet({ summary }) {
 
   return (
     <Sheet
-      title="How much is left?"
-      subtitle={delivery.name}
+      {...headerProps}
       footer={
         <SubmitButton
           label="Confirm"
           submission={submission}
-          onPress={form.handleSubmit(askOrSave)}
+          onPress={form.handleSubmit(handleConfirm)}
         />
       }
     >

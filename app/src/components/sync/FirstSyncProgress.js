@@ -7,7 +7,7 @@ import { selectPulledRowCount, selectSyncStatus } from '../../store/selectors';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 
-/** Stands in for an account's data until it has been downloaded to a new device. */
+/** The placeholder for an account's data until the device's first sync has completed. */
 export default function FirstSyncProgress() {
   const { sync } = useServices();
   const { tones } = useTheme();

@@ -10,13 +10,13 @@ import Icon from '../Icon';
 import Row from '../layout/Row';
 
 function describeSyncState({ status, pendingChangeCount, rejectionCount }, formatQuantity) {
-  const waitingText = `${formatQuantity(pendingChangeCount, 'changes')} waiting`;
+  const pendingText = `${formatQuantity(pendingChangeCount, 'changes')} waiting`;
 
   if (status === 'offline') {
-    const text = pendingChangeCount > 0 ? `Offline, ${waitingText}` : 'Offline';
+    const text = pendingChangeCount > 0 ? `Offline, ${pendingText}` : 'Offline';
     return { icon: 'cloud-offline-outline', text };
   }
-  if (pendingChangeCount > 0) return { icon: 'cloud-upload-outline', text: waitingText };
+  if (pendingChangeCount > 0) return { icon: 'cloud-upload-outline', text: pendingText };
   if (status === 'syncing') return { icon: 'cloud-download-outline', text: 'Syncing' };
   if (rejectionCount > 0) return { icon: 'cloud-outline', text: 'Partly synced' };
   return { icon: 'cloud-done-outline', text: 'Synced' };
