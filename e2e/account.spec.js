@@ -33,6 +33,18 @@ test('adds a fourth delivery after a purchase at the free limit', async ({
   await expect(secondApp.getButton(/^Vitamins/)).toBeVisible();
 });
 
+test('ignores a tap that lands on a confirmation as it opens', async ({ app }) => {
+  await app.openTab('Settings');
+  await app.page.clock.pauseAt('2027-03-01T13:00:00Z');
+  await app.pressButton('Delete account');
+
+  await app.getButton('Delete for good').click({ force: true });
+  await app.page.clock.resume();
+  await app.pressButton('Cancel');
+
+  await expect(app.getText('Signed in as')).toBeVisible();
+});
+
 test('recovers an account by email code after a forgotten password', async ({
   secondApp,
   server,

@@ -4,12 +4,12 @@ import { createLedgerEntry } from './factories';
 import { listNotificationTimes } from './support/deviceEvents';
 import { getButton, getHeading, getLedgerTotal, getTimeline } from './support/queries';
 import { renderApp } from './support/renderApp';
-import { createDeliveryRows, createNamedRows, REQUIRED_FIELDS } from './support/screenFixtures';
+import { createDeliveryRows, createNamedRows } from './support/screenFixtures';
 import {
   fillFields,
+  fillNewDelivery,
   openDelivery,
   openTab,
-  pickDate,
   pressBack,
   pressButton,
 } from './support/userActions';
@@ -127,8 +127,7 @@ it('opens the Paywall instead of adding a fourth delivery to a free account', as
 it('schedules one reminder at 09:00, two days before the order date of a saved delivery', async () => {
   const app = await renderApp({ deliveries: [], readings: [] });
   await pressButton('Add your first delivery');
-  await fillFields(REQUIRED_FIELDS);
-  await pickDate('Next order date', '2027-03-06');
+  await fillNewDelivery({}, '2027-03-06');
 
   await pressButton('Save');
 

@@ -37,7 +37,7 @@ describe('Box arrived', () => {
     await doublePressButton('Confirm');
 
     expect(screen.getByText('About 42 pods left')).toBeOnTheScreen();
-    expect(screen.getByText('Arrival logged. The next box arrives Apr 10.')).toBeOnTheScreen();
+    expect(screen.getByText('Arrival logged. Next box: Apr 10')).toBeOnTheScreen();
     expect(api.listRows('deliveries')).toMatchObject([
       { nextProcessDate: '2027-04-07', nextArrivalDate: '2027-04-10' },
     ]);

@@ -93,7 +93,7 @@ describe('I deferred', () => {
     await selectOption('Skipped');
     await pressButton('Save');
 
-    expect(screen.getByText('Skipped. The next box arrives Apr 10.')).toBeOnTheScreen();
+    expect(screen.getByText('Skipped. Next box: Apr 10')).toBeOnTheScreen();
     expect(api.listRows('ledgerEntries')).toMatchObject([{ kind: 'skip', valueSaved: 25 }]);
   });
 

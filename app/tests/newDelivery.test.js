@@ -7,6 +7,7 @@ import { REQUIRED_FIELDS } from './support/screenFixtures';
 import {
   doublePressButton,
   fillFields,
+  fillNewDelivery,
   pickDate,
   pressButton,
   selectOption,
@@ -21,8 +22,8 @@ async function openEditor(deviceOverrides) {
   return app;
 }
 
-async function saveDelivery(textByLabel) {
-  await fillFields({ ...REQUIRED_FIELDS, ...textByLabel });
+async function saveDelivery(textByLabel, processDate) {
+  await fillNewDelivery(textByLabel, processDate);
   await pressButton('Save');
 }
 
@@ -51,7 +52,7 @@ describe('saving', () => {
 
   it('saves once on a double tap', async () => {
     const { api } = await openEditor();
-    await fillFields(REQUIRED_FIELDS);
+    await fillNewDelivery();
 
     await doublePressButton('Save');
 
@@ -61,7 +62,7 @@ describe('saving', () => {
   it('warns of a level above one box, and saves it', async () => {
     const { api } = await openEditor();
 
-    await fillFields({ ...REQUIRED_FIELDS, 'Amount left now': '45' });
+    await fillNewDelivery({ 'Amount left now': '45' });
     expect(screen.getByText('That’s more than one box (30 bags).')).toBeOnTheScreen();
     await pressButton('Save');
 
@@ -120,12 +121,37 @@ describe('invalid input', () => {
     );
   });
 
+  it('asks for the order date instead of inventing one', async () => {
+    await openEditor();
+    await fillFields(REQUIRED_FIELDS);
+
+    await pressButton('Save');
+
+    expect(getFieldError('Next order date')).toHaveTextContent(
+      'Choose the date of the next order.',
+    );
+  });
+
+  it.each([
+    ['Amount in a box', '1000 g'],
+    ['Price per box', '$24.90'],
+    ['A box every', '30 days'],
+  ])('names the cause when %s is typed as "%s"', async (label, text) => {
+    await openEditor();
+
+    await saveDelivery({ [label]: text });
+
+    expect(getFieldError(label)).toHaveTextContent(
+      'Enter only the number, with no unit or symbol.',
+    );
+  });
+
   it('counts the invalid fields beside Save', async () => {
     await openEditor();
 
     await pressButton('Save');
 
-    expect(screen.getByText('5 fields to fix above.')).toBeOnTheScreen();
+    expect(screen.getByText('7 fields to fix above.')).toBeOnTheScreen();
   });
 
   it('saves everything that was typed once the invalid field is corrected', async () => {
@@ -169,9 +195,8 @@ describe('numbers', () => {
 
   it('finds 3 days of supply in 0.3 at 0.1 a day', async () => {
     await openEditor();
-    await pickDate('Next order date', '2027-03-01');
 
-    await saveDelivery({ 'Amount left now': '0.3', 'Daily use (optional)': '0.1' });
+    await saveDelivery({ 'Amount left now': '0.3', 'Daily use (optional)': '0.1' }, '2027-03-01');
 
     expect(getTimeline()).toHaveAccessibleName('Timeline. Runs out Mar 4. Arrives Mar 4');
     expect(screen.getByText('Tight')).toBeOnTheScreen();
@@ -191,7 +216,7 @@ describe('shortcuts', () => {
 
   it('keeps a typed name and unit when a preset is chosen', async () => {
     const { api } = await openEditor();
-    await fillFields(REQUIRED_FIELDS);
+    await fillNewDelivery();
 
     await selectOption('Coffee');
     await pressButton('Save');
@@ -222,6 +247,14 @@ describe('the schedule', () => {
     await saveDelivery({ 'A box every': count });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('turns 30 days into 1 month', async () => {
+    await openEditor();
+
+    await selectOption('Months');
+
+    expect(screen.getByLabelText('A box every')).toHaveDisplayValue('1');
   });
 
   it('moves the arrival with the order date', async () => {

@@ -9,9 +9,10 @@ import {
 } from './support/deviceEvents';
 import { getButton, getHeading, queryButton, queryHeading } from './support/queries';
 import { launchApp, renderApp, settleApp } from './support/renderApp';
-import { createDeliveryRows, createNamedRows, REQUIRED_FIELDS } from './support/screenFixtures';
+import { createDeliveryRows, createNamedRows } from './support/screenFixtures';
 import {
   fillFields,
+  fillNewDelivery,
   openDelivery,
   openTab,
   pressBack,
@@ -29,7 +30,7 @@ describe('the permission', () => {
       notificationPermission: 'undetermined',
     });
     await pressButton('Add your first delivery');
-    await fillFields(REQUIRED_FIELDS);
+    await fillNewDelivery();
     await pressButton('Save');
     return app;
   }

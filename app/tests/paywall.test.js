@@ -3,8 +3,8 @@ import { unavailableBilling } from '../src/services/device/unavailableBilling';
 import { reconnectDevice } from './support/deviceEvents';
 import { getButton, getHeading, listTexts, queryButton } from './support/queries';
 import { advanceTime, renderApp } from './support/renderApp';
-import { createNamedRows, REQUIRED_FIELDS } from './support/screenFixtures';
-import { fillFields, openTab, pressButton, selectOption } from './support/userActions';
+import { createNamedRows } from './support/screenFixtures';
+import { fillNewDelivery, openTab, pressButton, selectOption } from './support/userActions';
 
 const BILLING_FAILURE = 'The store didn’t finish that. Check your connection and try again.';
 const NO_SUBSCRIPTION = 'No subscription was found for this store account.';
@@ -21,10 +21,14 @@ describe('the offer', () => {
     await openPaywall();
 
     expect(
-      screen.getByRole('radio', { name: 'Monthly $2.99 a month 7-day free trial' }),
+      screen.getByRole('radio', {
+        name: 'Monthly $2.99 a month 7-day free trial Renews automatically',
+      }),
     ).toBeChecked();
     expect(
-      screen.getByRole('radio', { name: 'Yearly $19.99 a year 14-day free trial' }),
+      screen.getByRole('radio', {
+        name: 'Yearly $19.99 a year 14-day free trial Renews automatically',
+      }),
     ).not.toBeChecked();
   });
 
@@ -88,7 +92,7 @@ describe('a purchase', () => {
 
     await pressButton('Purchase');
     await pressButton('Add your delivery');
-    await fillFields(REQUIRED_FIELDS);
+    await fillNewDelivery();
     await pressButton('Save');
 
     expect(api.listRows('deliveries')).toHaveLength(4);

@@ -78,13 +78,15 @@ export class AppPage {
     await this.waitUntilSynced();
   }
 
-  /** Saves 30 pods at 1 a day, with the editor's own dates: ordered on 8 March, due on the 11th. */
+  /** Saves 30 pods at 1 a day, ordered on 8 March, due on the 11th. */
   async saveDelivery(name) {
     await this.fillField('Name', name);
     await this.fillField('Amount in a box', '30');
     await this.fillField('Unit', 'pods');
     await this.fillField('Amount left now', '30');
     await this.fillField('Daily use (optional)', '1');
+    await this.pressButton(/^Next order date/);
+    await this.page.getByLabel('Next order date picker').fill('2027-03-08');
     await this.fillField('Price per box', '25');
     await this.pressButton('Save');
   }

@@ -5,9 +5,11 @@ import { computeForecast } from './forecast';
 import { getPhase, getReminderDate, isUndecidedPhase } from './phase';
 import { getLeadDays, getReadOnlyDeliveryIds, isPaidTier } from './tier';
 
-function getDecideByDate({ nextProcessDate }, today) {
+function getDecideByDate({ nextProcessDate }, advice, today) {
+  // A box can only be brought forward before its new processing date.
+  const processDate = advice.recommendedAdvanceDays ? advice.newProcessDate : nextProcessDate;
   // With a lead of 0 days the phase is still 'upcoming' early on the processing date.
-  return today === nextProcessDate ? today : addCalendarDays(nextProcessDate, -1);
+  return today === processDate ? today : addCalendarDays(processDate, -1);
 }
 
 function isDecisionPending(phase, status) {
@@ -20,6 +22,7 @@ export function summarizeDelivery({ delivery, forecast, bufferDays, leadDays, is
   const today = toCalendarDate(now);
   const phase = getPhase({ delivery, leadDays, now });
   const status = forecast && phase !== 'paused' ? forecast.status : null;
+  const advice = status ? computeAdvice({ delivery, forecast, bufferDays, today }) : NO_ADVICE;
   return {
     delivery,
     forecast,
@@ -27,8 +30,8 @@ export function summarizeDelivery({ delivery, forecast, bufferDays, leadDays, is
     phase,
     leadDays,
     reminderDate: getReminderDate(delivery, leadDays),
-    decideByDate: getDecideByDate(delivery, today),
-    advice: status ? computeAdvice({ delivery, forecast, bufferDays, today }) : NO_ADVICE,
+    decideByDate: getDecideByDate(delivery, advice, today),
+    advice,
     hasRunOut: forecast != null && forecast.runOutDate < today,
     needsDecision: !isReadOnly && isDecisionPending(phase, status),
     isReadOnly,

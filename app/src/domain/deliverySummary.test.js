@@ -50,6 +50,13 @@ describe('summarizeDelivery', () => {
     expect(createSummary().decideByDate).toBe('2027-03-07');
   });
 
+  it('sets decideByDate to the day before an advised earlier order date', () => {
+    expect(createSummary({ levels: { '03-01': 7 } })).toMatchObject({
+      advice: { newProcessDate: '2027-03-03' },
+      decideByDate: '2027-03-02',
+    });
+  });
+
   it('does not set a past decideByDate with a lead of 0 days', () => {
     const summary = createSummary({ leadDays: 0, now: '03-08T08:00' });
     expect(summary).toMatchObject({ phase: 'upcoming', decideByDate: '2027-03-08' });

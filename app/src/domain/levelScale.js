@@ -23,11 +23,16 @@ function toLevel(stepCount, step) {
   return clampNumber(removeFloatError(stepCount * step), 0, LIMITS.maxRemaining);
 }
 
+/** Rounds up to a step that suits the package, such as a whole tablet. */
+export function roundUpToStep(value, packageQty) {
+  const step = computeStep(packageQty);
+  return toLevel(Math.ceil(removeFloatError(value / step)), step);
+}
+
 /** The dial's range holds two packages, or one more than the estimate if that is higher. */
 export function computeLevelScale({ packageQty, estimatedRemaining }) {
-  const step = computeStep(packageQty);
   const highestLevel = Math.max(estimatedRemaining, packageQty) + packageQty;
-  return { step, maximum: toLevel(Math.ceil(removeFloatError(highestLevel / step)), step) };
+  return { step: computeStep(packageQty), maximum: roundUpToStep(highestLevel, packageQty) };
 }
 
 export function snapToStep(value, step) {

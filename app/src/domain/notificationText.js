@@ -1,5 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
-import { formatCount } from '../utils/formatter';
+import { endSentence, formatCount } from '../utils/formatter';
 import { computeAdvice } from './advice';
 import { countDaysBetween } from './calendar';
 import { estimateRemaining } from './forecast';
@@ -21,7 +21,7 @@ function describeOrder({ delivery, processDate, fireDate, formatter }) {
   if (dayCount === 0) return `${delivery.name} is ordered today.`;
   if (dayCount === 1) return `${delivery.name} is ordered tomorrow.`;
   const formatDay = dayCount < daysInWeek ? formatter.formatWeekday : formatter.formatWeekdayDate;
-  return `${delivery.name} is ordered on ${formatDay(processDate)}.`;
+  return endSentence(`${delivery.name} is ordered on ${formatDay(processDate)}`);
 }
 
 function describeShortage({ slackDays }) {
@@ -65,7 +65,9 @@ export function describeShortageWarning({ summary, processDate, formatter }) {
   const orderDate = formatter.formatWeekdayDate(processDate);
   return {
     title: `${delivery.name}: ${STATUS_TITLES.short}`,
-    body: `${describeShortage(forecast)} Bring the order date forward by ${advance}, to ${orderDate}.`,
+    body: endSentence(
+      `${describeShortage(forecast)} Bring the order date forward by ${advance}, to ${orderDate}`,
+    ),
   };
 }
 
@@ -83,14 +85,16 @@ export function describeResumeReminder({ summary, processDate, formatter }) {
   const orderDate = formatter.formatWeekdayDate(processDate);
   return {
     title: `${summary.delivery.name}: time to resume`,
-    body: `Your supply runs out on ${runOutDate}. Resume with the order date ${orderDate}.`,
+    body: [`Your supply runs out on ${runOutDate}`, `Resume with the order date ${orderDate}`]
+      .map(endSentence)
+      .join(' '),
   };
 }
 
 function describeDigestOrder({ summary, processDate }, formatter) {
   const { delivery, forecast, phase } = summary;
   const order = `${delivery.name} on ${formatter.formatWeekdayDate(processDate)}`;
-  if (processDate !== delivery.nextProcessDate || !forecast) return `${order}.`;
+  if (processDate !== delivery.nextProcessDate || !forecast) return endSentence(order);
   if (phase === 'kept') return `${order}: keeping this box.`;
   return `${order}: ${describeVerdict(forecast).toLowerCase()}.`;
 }

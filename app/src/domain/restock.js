@@ -5,7 +5,7 @@ import { listCycleReadings } from './cycleReadings';
 import { computeForecast, estimateRemaining, getAssumedDailyRate } from './forecast';
 
 const RESTOCK_PACKAGE_FRACTION = 0.25;
-const MIN_LEARNED_SPAN_DAYS = 7;
+export const MIN_LEARNED_SPAN_DAYS = 7;
 
 function getInstantAfter(readings, earliestTime) {
   const time = readings.reduce(

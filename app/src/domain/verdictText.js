@@ -1,4 +1,7 @@
-import { formatCount } from '../utils/formatter';
+import { endSentence, formatCount } from '../utils/formatter';
+import { countDaysBetween } from './calendar';
+import { roundUpToStep } from './levelScale';
+import { MIN_LEARNED_SPAN_DAYS } from './restock';
 import { getInterval } from './schedule';
 
 const DAYS_PER_YEAR = 365;
@@ -23,6 +26,14 @@ export function describeVerdict({ status, slackDays, bufferDays }) {
   return status === 'tight' ? 'Cutting it close' : 'No change needed';
 }
 
+/** Returns the headline of a box whose verdict can no longer be acted on, else null. */
+export function describeSettledBox({ delivery, phase, status }, today) {
+  const dayCount = countDaysBetween(today, delivery.nextArrivalDate);
+  if (phase === 'overdue') return `Due ${describeDayCount(-dayCount)} ago`;
+  if (status !== 'early' || !['inTransit', 'kept'].includes(phase)) return null;
+  return dayCount === 0 ? 'Due today' : `Due in ${describeDayCount(dayCount)}`;
+}
+
 export function describeSlack(slackDays) {
   if (slackDays === 0) return 'No days to spare';
   const text = `${describeDayCount(Math.abs(slackDays))} ${slackDays > 0 ? 'to spare' : 'short'}`;
@@ -30,21 +41,25 @@ export function describeSlack(slackDays) {
 }
 
 export function describeShortfall({ delivery, advice }, { formatQuantity }) {
-  return `Buy ${formatQuantity(advice.shortfallQuantity, delivery.unitLabel)} to cover the gap.`;
+  const quantity = roundUpToStep(advice.shortfallQuantity, delivery.packageQty);
+  return `Buy ${formatQuantity(quantity, delivery.unitLabel)} to cover the gap.`;
 }
 
 function describePause({ forecast, hasRunOut }, { formatWeekdayDate }) {
   const runOutDate = formatWeekdayDate(forecast.runOutDate);
-  return [`Your supply ${hasRunOut ? 'ran' : 'runs'} out on ${runOutDate}.`];
+  return [endSentence(`Your supply ${hasRunOut ? 'ran' : 'runs'} out on ${runOutDate}`)];
 }
 
-function describeNewDates({ advice }, { formatWeekdayDate }) {
+function describeNewDates({ advice, forecast }, { formatWeekdayDate }) {
+  const { rateSource, fitSpanDays } = forecast;
+  const hasShortFit = rateSource === 'fitted' && fitSpanDays < MIN_LEARNED_SPAN_DAYS;
   const { recommendedAdvanceDays, newProcessDate, newArrivalDate, canSkip } = advice;
   return [
     recommendedAdvanceDays && `Bring it forward by ${describeDayCount(recommendedAdvanceDays)}.`,
-    `Change the order date to ${formatWeekdayDate(newProcessDate)}.`,
-    `The box then arrives on ${formatWeekdayDate(newArrivalDate)}.`,
+    endSentence(`Change the order date to ${formatWeekdayDate(newProcessDate)}`),
+    endSentence(`The box then arrives on ${formatWeekdayDate(newArrivalDate)}`),
     canSkip && 'You could skip this box instead.',
+    hasShortFit && `This rests on only ${formatCount(fitSpanDays, 'day')} of readings.`,
   ].filter(Boolean);
 }
 

@@ -1,9 +1,11 @@
 import { toInstant } from '../../tests/factories';
+import { createFormatter } from '../utils/formatter';
 import { createForecast, createSummary, formatter } from './tests/fixtures';
 import {
   describeAdvice,
   describeInterval,
   describePhase,
+  describeSettledBox,
   describeSlack,
   describeVerdict,
 } from './verdictText';
@@ -38,6 +40,18 @@ describe('describeSlack', () => {
   });
 });
 
+describe('describeSettledBox', () => {
+  it.each([
+    ['an open order', { now: '03-01' }, null],
+    ['an early, kept box', { ...KEPT, now: '03-01' }, 'Due in 10 days'],
+    ['an early box on its arrival date', { now: '03-11' }, 'Due today'],
+    ['a short box in transit', { levels: { '03-01': 7 }, now: '03-09' }, null],
+    ['an overdue box', { now: '03-12' }, 'Due 1 day ago'],
+  ])('describes %s', (_description, options, expected) => {
+    expect(describeSettledBox(createSummary(options), `2027-${options.now}`)).toBe(expected);
+  });
+});
+
 describe('describeAdvice', () => {
   function getSentences(options) {
     return describeAdvice(createSummary(options), formatter);
@@ -48,6 +62,22 @@ describe('describeAdvice', () => {
       'Change the order date to Fri, Mar 26.',
       'The box then arrives on Mon, Mar 29.',
     ]);
+  });
+
+  it('says when the rate was fitted over less than a week', () => {
+    expect(getSentences({ levels: { '02-28': 30, '03-01': 29 } })).toContain(
+      'This rests on only 1 day of readings.',
+    );
+  });
+
+  it('rounds the amount to buy up to a whole piece', () => {
+    expect(getSentences({ levels: { '03-01': 4.7 } })).toEqual(['Buy 6 pods to cover the gap.']);
+  });
+
+  it('adds no second full stop after an abbreviated month', () => {
+    const germanFormatter = createFormatter({ languageTag: 'de-DE', today: '2027-03-01' });
+    const [sentence] = describeAdvice(createSummary({ levels: { '03-01': 40 } }), germanFormatter);
+    expect(sentence).toBe('Change the order date to Mo., 5. Apr.');
   });
 
   it('suggests a skip when the supply lasts another interval', () => {

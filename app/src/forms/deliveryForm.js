@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { LIMITS, PATTERNS } from '../constants/limits';
-import { addCalendarDays } from '../domain/calendar';
 import { getInterval } from '../domain/schedule';
 import { isUnitChanged } from '../domain/unit';
 import { roundForDisplay, STORED_VALUE_DIGITS } from '../utils/roundForDisplay';
@@ -12,16 +11,13 @@ import {
 } from './numberFields';
 import { createScheduleShape } from './scheduleFields';
 
-const DEFAULT_DAYS_TO_ORDER = 7;
-const DEFAULT_DAYS_TO_ARRIVAL = 10;
-
 const MAX_INTERVAL_COUNTS = {
   days: LIMITS.maxIntervalDays,
   weeks: Math.floor(LIMITS.maxIntervalDays / 7),
   months: LIMITS.maxIntervalMonths,
 };
 
-export function createNewDeliveryValues({ today, locale }) {
+export function createNewDeliveryValues({ locale }) {
   return {
     category: null,
     name: '',
@@ -34,8 +30,8 @@ export function createNewDeliveryValues({ today, locale }) {
     daysPerBox: '',
     intervalCount: '30',
     intervalUnit: 'days',
-    nextProcessDate: addCalendarDays(today, DEFAULT_DAYS_TO_ORDER),
-    nextArrivalDate: addCalendarDays(today, DEFAULT_DAYS_TO_ARRIVAL),
+    nextProcessDate: null,
+    nextArrivalDate: null,
     pricePerBox: '',
     currency: locale.currencyCode,
     retailerUrl: '',

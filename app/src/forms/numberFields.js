@@ -4,13 +4,17 @@ import { parseDecimal } from '../utils/parseDecimal';
 
 const inputFormat = new Intl.NumberFormat('en-US', {
   useGrouping: false,
-  maximumSignificantDigits: 12,
+  maximumFractionDigits: 12,
 });
 
 /** Writes `value` as the user would type it, so that `parseDecimal` reads it back. */
 export function toInputText(value, decimalSeparator) {
-  const text = inputFormat.format(value);
+  const text = inputFormat.format(Number(value.toPrecision(12)));
   return decimalSeparator === ',' ? text.replace('.', ',') : text;
+}
+
+function hasUnitOrSymbol(text) {
+  return /\d/.test(text) && /^[^\d.,-]|[^\d.,]$/.test(text.trim());
 }
 
 /** Parses typed text to a number up to `maximum`. `message` says what to enter. */
@@ -20,6 +24,7 @@ export function createNumberSchema({ locale, message, maximum, allowsZero, isInt
 
   return z
     .string()
+    .refine((text) => !hasUnitOrSymbol(text), 'Enter only the number, with no unit or symbol.')
     .transform((text) => parseDecimal(text, locale.decimalSeparator))
     .refine(isWellFormed, { error: message, abort: true })
     .refine((value) => value <= maximum, {

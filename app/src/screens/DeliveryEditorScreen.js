@@ -23,7 +23,7 @@ import { KEEP_USER_INPUT, useSchemaForm } from '../hooks/useSchemaForm';
 import { useSelector } from '../hooks/useSelector';
 import { useServices } from '../hooks/useServices';
 import { useSummary } from '../hooks/useSummary';
-import { selectDeliveryCount, selectNotificationPermission, selectToday } from '../store/selectors';
+import { selectDeliveryCount, selectNotificationPermission } from '../store/selectors';
 import { formatCount } from '../utils/formatter';
 
 export default function DeliveryEditorScreen({ navigation, route }) {
@@ -31,14 +31,13 @@ export default function DeliveryEditorScreen({ navigation, route }) {
   const { actions, device } = useServices();
   const { openSheet } = useOverlays();
   const delivery = useSummary(deliveryId)?.delivery;
-  const today = useSelector(selectToday);
   const deliveryCount = useSelector(selectDeliveryCount);
   const notificationPermission = useSelector(selectNotificationPermission);
   const { locale } = device;
   const isNew = !deliveryId;
 
   const form = useSchemaForm((values) => createDeliverySchema({ values, delivery, locale }), {
-    defaultValues: createNewDeliveryValues({ today, locale }),
+    defaultValues: createNewDeliveryValues({ locale }),
     // Fields that the user has not changed follow edits that are synced from another device.
     values: delivery && toDeliveryValues({ delivery, locale }),
     resetOptions: KEEP_USER_INPUT,

@@ -35,17 +35,31 @@ export default function PaywallScreen({ navigation, route }) {
   const plansState = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const [outcome, setOutcome] = useState(null);
+  const [lastCallName, setLastCallName] = useState(null);
   const { plans } = plansState;
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
   const isAtFreeLimit = route.params?.isAtFreeLimit;
 
-  async function trackOutcome(request) {
+  // A purchase and a restore share one guard, so that only the later one's result is shown.
+  const billingCall = useGuardedAction(async (callName) => {
     setOutcome(null);
-    setOutcome(await request);
+    setLastCallName(callName);
+    const call =
+      callName === 'purchase'
+        ? purchases.purchasePlan(selectedPlan.id)
+        : purchases.restorePurchases();
+    setOutcome(await call);
+  });
+
+  function getSubmission(callName) {
+    return {
+      ...(callName === lastCallName && billingCall),
+      runAction: () => billingCall.runAction(callName),
+    };
   }
 
-  const purchase = useGuardedAction(() => trackOutcome(purchases.purchasePlan(selectedPlan.id)));
-  const restore = useGuardedAction(() => trackOutcome(purchases.restorePurchases()));
+  const purchase = getSubmission('purchase');
+  const restore = getSubmission('restore');
 
   if (isPaid) {
     return (
@@ -103,14 +117,14 @@ export default function PaywallScreen({ navigation, route }) {
         selectedPlan={selectedPlan}
         onSelect={setSelectedPlanId}
       />
-      {selectedPlan && (
-        <AppText variant="footnote" color="textSecondary">
-          {describeTerms(selectedPlan, formatter)}
-        </AppText>
-      )}
       <PaidFeatureList />
       {selectedPlan && (
-        <SubmitButton variant="outline" label="Restore purchases" submission={restore} />
+        <>
+          <SubmitButton variant="outline" label="Restore purchases" submission={restore} />
+          <AppText variant="footnote" color="textSecondary">
+            {describeTerms(selectedPlan, formatter)}
+          </AppText>
+        </>
       )}
       <LegalLinks />
     </ScrollScreen>

@@ -3,11 +3,13 @@ import TabList from '../components/layout/TabList';
 import PermissionBanner from '../components/today/PermissionBanner';
 import QuietDaysCard from '../components/today/QuietDaysCard';
 import TodayCard from '../components/today/TodayCard';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useSelector } from '../hooks/useSelector';
 import { selectTodaySummaries } from '../store/selectors';
 
 export default function TodayScreen() {
   const summaries = useSelector(selectTodaySummaries);
+  const isShortScreen = useIsShortScreen();
   const decisionCount = summaries.filter((summary) => summary.needsDecision).length;
 
   return (
@@ -15,7 +17,9 @@ export default function TodayScreen() {
       title="Today"
       header={
         <>
-          <QuietDaysCard decisionCount={decisionCount} />
+          {(summaries.length > 0 || !isShortScreen) && (
+            <QuietDaysCard decisionCount={decisionCount} />
+          )}
           <PermissionBanner />
         </>
       }

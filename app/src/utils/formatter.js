@@ -7,6 +7,11 @@ export function formatCount(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Adds a full stop, unless `text` ends in an abbreviation such as the German date '28. Apr.'. */
+export function endSentence(text) {
+  return text.endsWith('.') ? text : `${text}.`;
+}
+
 /** Returns 'tablet' for '1' and 'tablets' for '2', given the unit 'tablets'. */
 export function inflectUnit(numberText, unitLabel) {
   return numberText === '1' && /..s$/.test(unitLabel) ? pluralize.singular(unitLabel) : unitLabel;
@@ -33,6 +38,16 @@ export function createFormatter({ languageTag, today }) {
     return formatValue(Intl.DateTimeFormat, dateTime, { ...options, timeZone: 'UTC' });
   }
 
+  function formatTime(instant) {
+    const localTime = new Date(instant);
+    const dateTime = new Date(Date.UTC(2000, 0, 1, localTime.getHours(), localTime.getMinutes()));
+    return formatValue(Intl.DateTimeFormat, dateTime, {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone: 'UTC',
+    });
+  }
+
   function getDayOptions(date) {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return { month: 'short', day: 'numeric', ...(!isCurrentYear && { year: 'numeric' }) };
@@ -50,8 +65,7 @@ export function createFormatter({ languageTag, today }) {
       formatCalendarDate(date, { weekday: 'short', ...getDayOptions(date) }),
     formatWeekday: (date) => formatCalendarDate(date, { weekday: 'long' }),
     formatMonth: (month) => formatCalendarDate(`${month}-01`, { month: 'long', year: 'numeric' }),
-    formatTime: (instant) =>
-      formatValue(Intl.DateTimeFormat, new Date(instant), { hour: 'numeric', minute: '2-digit' }),
+    formatTime,
     formatNumber,
     formatPreciseNumber: (value) =>
       formatValue(Intl.NumberFormat, value, { maximumSignificantDigits: 8 }),

@@ -4,6 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getButton, listNativeViews } from './queries';
 import { settleApp } from './renderApp';
+import { REQUIRED_FIELDS } from './screenFixtures';
 
 const DIAL_RADIUS = 128;
 
@@ -66,6 +67,12 @@ export async function pickDate(label, date) {
   });
   const [{ onValueChange }] = nativePicker.mock.lastCall;
   await settleApp(() => onValueChange({}, new Date(`${date}T12:00`)));
+}
+
+/** Fills in the editor for a delivery of Tea that is ordered on `processDate`. */
+export async function fillNewDelivery(textByLabel, processDate = '2027-03-08') {
+  await pickDate('Next order date', processDate);
+  await fillFields({ ...REQUIRED_FIELDS, ...textByLabel });
 }
 
 /** Drags the dial through `angles`, in degrees clockwise from the top, at `radius` from its centre. */

@@ -1,13 +1,16 @@
 import { Image, StyleSheet } from 'react-native';
 import logo from '../../../assets/logo.png';
 import { SPACING } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import AppText from '../AppText';
 import Column from '../layout/Column';
 
 export default function BrandHeader() {
+  const isShortScreen = useIsShortScreen();
+
   return (
-    <Column gap="xs" style={styles.header}>
-      <Image aria-hidden source={logo} style={styles.logo} />
+    <Column gap="xs" style={[styles.header, !isShortScreen && styles.padded]}>
+      {!isShortScreen && <Image aria-hidden source={logo} style={styles.logo} />}
       <AppText role="heading" variant="title">
         Tideover
       </AppText>
@@ -19,7 +22,8 @@ export default function BrandHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.md },
+  header: { alignItems: 'center' },
+  padded: { paddingTop: SPACING.xl, paddingBottom: SPACING.md },
   logo: { width: 72, height: 72, marginBottom: SPACING.sm },
   tagline: { maxWidth: 280, textAlign: 'center' },
 });

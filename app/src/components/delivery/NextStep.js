@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { describeAdvice, describePhase } from '../../domain/verdictText';
+import { describePhase } from '../../domain/verdictText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,6 +9,7 @@ import Button from '../Button';
 import Icon from '../Icon';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
+import AdviceText from './AdviceText';
 
 const PHASE_APPEARANCES = {
   upcoming: { icon: 'calendar-outline', tone: 'neutral' },
@@ -26,7 +27,6 @@ export default function NextStep({ summary }) {
   const { openUrl } = useOpenLink();
   const { icon, tone } = PHASE_APPEARANCES[summary.phase];
   const { retailerUrl } = summary.delivery;
-  const adviceText = describeAdvice(summary, formatter).join(' ');
 
   return (
     <Column gap="xs" style={[styles.panel, { backgroundColor: tones[tone].tint }]}>
@@ -36,7 +36,7 @@ export default function NextStep({ summary }) {
           {describePhase(summary, formatter)}
         </AppText>
       </Row>
-      {adviceText !== '' && <AppText variant="caption">{adviceText}</AppText>}
+      <AdviceText summary={summary} />
       {retailerUrl && summary.needsDecision && (
         <Button
           isCompact

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import Svg, { Circle, ClipPath, Defs, G, Path, Text } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, G, Path, Rect, Text } from 'react-native-svg';
 import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { getPointAtTurn } from './dialGeometry';
@@ -9,9 +9,6 @@ const RING_RADIUS = 101;
 const RING_WIDTH = 18;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const FILL_RADIUS = 74;
-const PACKAGE_LABEL_RADIUS = 60;
-// The label is left out where it would overlap the number at the centre.
-const INPUT_HALF_HEIGHT = 50;
 const KNOB_RADIUS = 15;
 const TICK_COUNT = 40;
 
@@ -35,7 +32,7 @@ export default function DialFace({ size, fraction, packageFraction }) {
   const { colors, tones } = useTheme();
   const clipId = useId();
   const knob = getPointAtTurn(fraction, RING_RADIUS);
-  const packageLabel = getPointAtTurn(packageFraction, PACKAGE_LABEL_RADIUS);
+  const packageLabel = getPointAtTurn(packageFraction, RING_RADIUS);
   const ringProps = { r: RING_RADIUS, fill: 'none', strokeWidth: RING_WIDTH };
 
   return (
@@ -61,27 +58,18 @@ export default function DialFace({ size, fraction, packageFraction }) {
         strokeLinecap="round"
         transform="rotate(-90)"
       />
-      <Path
-        d={createRadialLine(
-          packageFraction,
-          RING_RADIUS - RING_WIDTH / 2,
-          RING_RADIUS + RING_WIDTH / 2,
-        )}
-        stroke={colors.surface}
-        strokeWidth={3}
-      />
-      {packageLabel.y > INPUT_HALF_HEIGHT && (
+      <G transform={`translate(${packageLabel.x.toFixed(2)} ${packageLabel.y.toFixed(2)})`}>
+        <Rect x={-17} y={-7} width={34} height={14} rx={7} fill={colors.surface} />
         <Text
-          x={packageLabel.x}
-          y={packageLabel.y + 4}
+          y={3.5}
           textAnchor="middle"
-          fontFamily={FONTS.medium}
-          fontSize={11}
+          fontFamily={FONTS.semiBold}
+          fontSize={10}
           fill={colors.textSecondary}
         >
           1 box
         </Text>
-      )}
+      </G>
       <Circle
         cx={knob.x}
         cy={knob.y}

@@ -11,12 +11,19 @@ const INTERVAL_UNIT_OPTIONS = [
   { value: 'months', label: 'Months' },
 ];
 const SINGULAR_UNITS = { days: 'day', weeks: 'week', months: 'month' };
+const MONTHLY_COUNTS = { days: '30', weeks: '4', months: '1' };
 
 export default function ScheduleSection({ form }) {
   const [count, unit] = useWatch({
     control: form.control,
     name: ['intervalCount', 'intervalUnit'],
   });
+
+  function handleUnitChange(newUnit) {
+    form.clearErrors('intervalCount');
+    if (count !== MONTHLY_COUNTS[unit]) return;
+    form.setValue('intervalCount', MONTHLY_COUNTS[newUnit], { shouldDirty: true });
+  }
 
   return (
     <Section title="Schedule">
@@ -26,7 +33,7 @@ export default function ScheduleSection({ form }) {
           name="intervalUnit"
           label="Interval unit"
           options={INTERVAL_UNIT_OPTIONS}
-          onChange={() => form.clearErrors('intervalCount')}
+          onChange={handleUnitChange}
         />
         <TextField
           form={form}

@@ -14,12 +14,16 @@ import Column from '../layout/Column';
 import Touchable from '../Touchable';
 import FieldFrame from './FieldFrame';
 
-/** The calendar date `name` of a react-hook-form `form`. A tap opens the device's date picker. */
+/**
+ * The calendar date `name` of a react-hook-form `form`. A tap opens the device's date picker, and
+ * fills an empty field with `suggestedDate`, since iOS reports no tap on the day that it opens on.
+ */
 export default function DateField({
   form,
   name,
   label,
   hint,
+  suggestedDate,
   minimumDate = LIMITS.minDate,
   maximumDate = LIMITS.maxDate,
   onChange,
@@ -30,10 +34,15 @@ export default function DateField({
   const today = useSelector(selectToday);
   const { field, fieldState } = useController({ control: form.control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const dateText = field.value === today ? 'Today' : formatWeekdayDate(field.value);
+
+  function describeValue() {
+    if (field.value === null) return 'Choose a date';
+    return field.value === today ? 'Today' : formatWeekdayDate(field.value);
+  }
 
   function handlePress() {
     Keyboard.dismiss();
+    if (field.value === null) handleChange(suggestedDate);
     setIsOpen(!isOpen);
   }
 
@@ -46,12 +55,12 @@ export default function DateField({
     <Column gap="sm">
       <FieldFrame label={label} hint={hint} error={fieldState.error} isActive={isOpen}>
         <Touchable
-          aria-label={`${label}: ${dateText}`}
+          aria-label={`${label}: ${describeValue()}`}
           aria-expanded={isOpen}
           onPress={handlePress}
           style={styles.button}
         >
-          <AppText>{dateText}</AppText>
+          <AppText color={field.value ? 'text' : 'placeholder'}>{describeValue()}</AppText>
           <Icon name="calendar-outline" />
         </Touchable>
       </FieldFrame>

@@ -15,5 +15,5 @@ export default function FieldRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { alignItems: 'stretch' },
 });

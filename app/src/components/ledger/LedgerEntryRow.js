@@ -15,7 +15,7 @@ import { ENTRY_APPEARANCES } from './entryAppearances';
 
 const DELETE_DIALOG = {
   title: 'Delete this entry?',
-  message: 'It leaves your totals. The delivery’s dates do not change.',
+  message: 'It is removed from your totals. The delivery’s dates do not change.',
   confirmLabel: 'Delete',
 };
 

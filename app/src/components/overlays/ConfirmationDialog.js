@@ -3,6 +3,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Button from '../Button';
+import DoubleTapGuard from './DoubleTapGuard';
 
 /** Asks before a destructive action. */
 export default function ConfirmationDialog({
@@ -23,16 +24,19 @@ export default function ConfirmationDialog({
       onRequestClose={() => onRespond(false)}
     >
       <View style={styles.scrim}>
-        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="subheading">
-            {title}
-          </AppText>
-          <AppText color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
+        <View style={styles.dialog}>
+          <ScrollView bounces={false} style={styles.text}>
+            <AppText role="heading" variant="subheading">
+              {title}
+            </AppText>
+            <AppText color="textSecondary" style={styles.message}>
+              {message}
+            </AppText>
+          </ScrollView>
           <Button variant="destructive" label={confirmLabel} onPress={() => onRespond(true)} />
           <Button variant="neutral" label={cancelLabel} onPress={() => onRespond(false)} />
-        </ScrollView>
+        </View>
+        <DoubleTapGuard />
       </View>
     </Modal>
   );
@@ -48,12 +52,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    gap: SPACING.sm,
+    padding: SPACING.lg,
     width: '100%',
     maxWidth: 400,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.sm, padding: SPACING.lg },
-  message: { marginBottom: SPACING.sm },
+  text: { flexGrow: 0 },
+  message: { marginVertical: SPACING.sm },
 }));

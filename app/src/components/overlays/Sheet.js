@@ -17,6 +17,7 @@ import Caption from '../Caption';
 import IconButton from '../IconButton';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
+import DoubleTapGuard from './DoubleTapGuard';
 
 const CLOSE_TIMEOUT_MS = 500;
 
@@ -136,6 +137,7 @@ export default function Sheet({ title, subtitle, footer, children }) {
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContentContext>
+      <DoubleTapGuard />
     </View>
   );
 }

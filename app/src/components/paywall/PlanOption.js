@@ -29,19 +29,23 @@ export default function PlanOption({ plan, isSelected, onSelect }) {
       </Row>
       <AppText variant="subheading">
         {formatMoney(plan.price, plan.currency)}
-        <Caption> a {plan.period}</Caption>
+        <Caption> a&nbsp;{plan.period}</Caption>
       </AppText>
       {plan.trialText && (
         <AppText variant="footnote" tone="brand">
           {plan.trialText}
         </AppText>
       )}
+      <AppText variant="footnote" color="textSecondary">
+        Renews automatically
+      </AppText>
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
   option: {
+    flexGrow: 1,
     gap: SPACING.xs,
     padding: SPACING.compact,
     borderWidth: 2,

@@ -63,7 +63,7 @@ export default function ArrivalSheet({ summary }) {
   const remainingText = useWatch({ control: form.control, name: 'remainingBeforeArrival' });
   const submission = useSheetSubmit(form, (values) => ({
     undoRecord: actions.recordArrival(delivery.id, { ...values, shouldSaveRate }),
-    message: `Arrival logged. The next box arrives ${formatter.formatDate(advanceSchedule(delivery).nextArrivalDate)}.`,
+    message: `Arrival logged. Next box: ${formatter.formatDate(advanceSchedule(delivery).nextArrivalDate)}`,
   }));
 
   function setRemainingText(text) {

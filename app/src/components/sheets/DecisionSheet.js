@@ -39,7 +39,7 @@ export default function DecisionSheet({ summary, initialKind }) {
   const decision = DECISIONS[kind];
   const submission = useSheetSubmit(form, () => ({
     undoRecord: actions[decision.actionName](delivery.id, { newArrivalDate }),
-    message: `${decision.label}. The next box arrives ${formatter.formatDate(newArrivalDate)}.`,
+    message: `${decision.label}. Next box: ${formatter.formatDate(newArrivalDate)}`,
   }));
 
   const kindOptions = Object.entries(DECISIONS)

@@ -5,6 +5,7 @@ import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { selectToday } from '../../store/selectors';
+import { endSentence } from '../../utils/formatter';
 import DateField from '../form/DateField';
 import SubmitButton from '../form/SubmitButton';
 import BoxSheet from './BoxSheet';
@@ -16,7 +17,7 @@ export default function LateArrivalSheet({ summary: { delivery } }) {
   const form = useForm({ defaultValues: { newArrivalDate: addCalendarDays(today, 1) } });
   const submission = useSheetSubmit(form, (values) => ({
     undoRecord: actions.postponeArrival(delivery.id, values),
-    message: `Now expected on ${formatter.formatWeekdayDate(values.newArrivalDate)}.`,
+    message: endSentence(`Now expected on ${formatter.formatWeekdayDate(values.newArrivalDate)}`),
   }));
 
   return (

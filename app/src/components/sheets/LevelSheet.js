@@ -124,7 +124,13 @@ export default function LevelSheet({ summary }) {
         }
       />
       {isBackdated ? (
-        <DateField form={form} name="date" label="Date of the reading" maximumDate={today} />
+        <DateField
+          form={form}
+          name="date"
+          label="Date of the reading"
+          hint="A reading from before the last refill does not change the verdict."
+          maximumDate={today}
+        />
       ) : (
         <Button
           isCompact

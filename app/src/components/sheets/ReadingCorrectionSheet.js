@@ -29,7 +29,7 @@ export default function ReadingCorrectionSheet({ delivery, reading }) {
   const readings = useReadings(delivery.id);
   const readingId = reading.id;
   const initialLevel = roundForDisplay(reading.remaining, STORED_VALUE_DIGITS);
-  const canDelete = canDeleteReading({ delivery, readings, readingId });
+  const canDelete = canDeleteReading({ delivery, readings, readingId, now: device.clock.now() });
 
   const form = useSchemaForm(() => z.object({ remaining: createLevelSchema(device.locale) }), {
     defaultValues: { remaining: toInputText(initialLevel, device.locale.decimalSeparator) },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { getStatusAppearance } from '../../constants/statuses';
 import { describeSlack } from '../../domain/verdictText';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -43,7 +44,7 @@ function ShelfRow({ summary }) {
               tone={tone}
               hasArrival={arrivalDate !== null}
             />
-            <Row isJustified isWrapping>
+            <Row isJustified isWrapping style={summary.status === 'short' && styles.reversed}>
               <AppText variant="footnote" tone={tone}>
                 {arrivalDate && describeSlack(forecast.slackDays)}
               </AppText>
@@ -59,3 +60,8 @@ function ShelfRow({ summary }) {
 }
 
 export default memo(ShelfRow);
+
+const styles = StyleSheet.create({
+  // In a shortage the bar ends at the arrival, so the run-out date goes first.
+  reversed: { flexDirection: 'row-reverse' },
+});

@@ -33,8 +33,8 @@ export default function Timeline({ runOutDate, arrivalDate, tone }) {
   const runOutText = describeRunOut(runOutDate, today, formatter);
   const arrivalText = arrivalDate && describeArrival(arrivalDate, today, formatter);
   // "Today" shares the row whose label is at the far end, so the two never collide.
-  const endsAtRunOut = layout.runOutFraction === 1;
-  const endsAtArrival = !endsAtRunOut && layout.arrivalFraction === 1;
+  const endsAtRunOut = layout.runOutFraction === 1 && runOutDate > today;
+  const endsAtArrival = !endsAtRunOut && layout.arrivalFraction === 1 && arrivalDate > today;
 
   return (
     <View

@@ -1,13 +1,22 @@
 import { countDaysBetween } from '../../domain/calendar';
 
+// A narrower gap would be hidden behind the arrival marker.
+const MIN_GAP_FRACTION = 0.16;
+
 /**
  * Positions the run-out date and the arrival on a bar from today (0) to the later of the two (1).
- * A past date is at 0. `arrivalDate` is null when no box is scheduled.
+ * A past date is at 0, unless it is the later one. `arrivalDate` is null when no box is scheduled.
  */
 export function computeTimelineLayout({ today, runOutDate, arrivalDate }) {
-  const runOutDay = Math.max(0, countDaysBetween(today, runOutDate));
-  const arrivalDay = arrivalDate ? Math.max(0, countDaysBetween(today, arrivalDate)) : runOutDay;
-  const dayCount = Math.max(runOutDay, arrivalDay, 1);
+  const runOutDay = countDaysBetween(today, runOutDate);
+  const arrivalDay = countDaysBetween(today, arrivalDate ?? runOutDate);
+  const lastDay = Math.max(runOutDay, arrivalDay);
+  const isEmpty = lastDay <= 0 && runOutDay === arrivalDay;
 
-  return { runOutFraction: runOutDay / dayCount, arrivalFraction: arrivalDay / dayCount };
+  function toFraction(day) {
+    if (day === lastDay && !isEmpty) return 1;
+    return day <= 0 ? 0 : Math.min(day / lastDay, 1 - MIN_GAP_FRACTION);
+  }
+
+  return { runOutFraction: toFraction(runOutDay), arrivalFraction: toFraction(arrivalDay) };
 }
