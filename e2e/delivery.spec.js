@@ -7,6 +7,19 @@ test('gives a new user the verdict on their first delivery', async ({ app }) => 
   await expect(app.getText('Push back by 18 days')).toBeVisible();
 });
 
+test('scrolls to a missing date when Save fails', async ({ app }) => {
+  await app.goBack();
+  await app.openTab('Shelf');
+  await app.pressButton('Add delivery');
+  await app.fillDelivery('Tea');
+  await app.getText('Name').scrollIntoViewIfNeeded();
+  await expect(app.getText('Next order date')).not.toBeInViewport();
+
+  await app.pressButton('Save');
+
+  await expect(app.getText('Choose the date of the next order.')).toBeInViewport();
+});
+
 test('updates the timeline after a drag of the dial', async ({ app }) => {
   await expect(app.getTimeline()).toHaveAccessibleName('Timeline. Runs out Mar 31. Arrives Mar 11');
 

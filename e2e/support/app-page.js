@@ -78,16 +78,21 @@ export class AppPage {
     await this.waitUntilSynced();
   }
 
-  /** Saves 30 pods at 1 a day, ordered on 8 March, due on the 11th. */
-  async saveDelivery(name) {
+  /** Fills in the editor's text fields: 30 pods at 1 a day. */
+  async fillDelivery(name) {
     await this.fillField('Name', name);
     await this.fillField('Amount in a box', '30');
     await this.fillField('Unit', 'pods');
     await this.fillField('Amount left now', '30');
     await this.fillField('Daily use (optional)', '1');
+    await this.fillField('Price per box', '25');
+  }
+
+  /** Saves a delivery that is ordered on 8 March and due on the 11th. */
+  async saveDelivery(name) {
+    await this.fillDelivery(name);
     await this.pressButton(/^Next order date/);
     await this.page.getByLabel('Next order date picker').fill('2027-03-08');
-    await this.fillField('Price per box', '25');
     await this.pressButton('Save');
   }
 

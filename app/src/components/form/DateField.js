@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { LIMITS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useScrollToError } from '../../hooks/useScrollToError';
 import { useSelector } from '../../hooks/useSelector';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -33,6 +34,7 @@ export default function DateField({
   const { formatWeekdayDate } = useFormatter();
   const today = useSelector(selectToday);
   const { field, fieldState } = useController({ control: form.control, name });
+  const viewRef = useScrollToError(field.ref);
   const [isOpen, setIsOpen] = useState(false);
 
   function describeValue() {
@@ -52,7 +54,7 @@ export default function DateField({
   }
 
   return (
-    <Column gap="sm">
+    <Column ref={viewRef} gap="sm">
       <FieldFrame label={label} hint={hint} error={fieldState.error} isActive={isOpen}>
         <Touchable
           aria-label={`${label}: ${describeValue()}`}

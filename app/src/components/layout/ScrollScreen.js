@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
+import { ScrollViewRefContext } from '../../hooks/useScrollToError';
 import { createStyleHook } from '../../hooks/useTheme';
 
 /** The frame of a stack screen: scrolling content, and a `footer` that stays above the keyboard. */
@@ -26,7 +27,7 @@ export default function ScrollScreen({ footer, children }) {
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
         {...scrollProps}
       >
-        {children}
+        <ScrollViewRefContext value={scrollProps.ref}>{children}</ScrollViewRefContext>
       </ScrollView>
       {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
     </KeyboardAvoidingView>

@@ -11,6 +11,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useOverlays } from '../../hooks/useOverlays';
+import { ScrollViewRefContext } from '../../hooks/useScrollToError';
 import { createStyleHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Caption from '../Caption';
@@ -132,7 +133,7 @@ export default function Sheet({ title, subtitle, footer, children }) {
                 </Column>
                 <IconButton icon="close" label="Close" onPress={closeSheet} />
               </Row>
-              {children}
+              <ScrollViewRefContext value={scrollProps.ref}>{children}</ScrollViewRefContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
