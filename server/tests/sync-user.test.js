@@ -100,8 +100,8 @@ describeOnEachRepository('settings and Quiet Days', (context) => {
     assert.deepEqual(await client.pushOperations([createQuietCheck('2027-03-02')]), ['applied']);
   });
 
-  it("rejects a date over a year ahead, so that it cannot block today's check", async () => {
-    const futureOutcomes = await client.pushOperations([createQuietCheck('2028-03-03')]);
+  it("rejects a future date, so that it cannot block today's check", async () => {
+    const futureOutcomes = await client.pushOperations([createQuietCheck('2027-03-03')]);
     const todayOutcomes = await client.pushOperations([createQuietCheck('2027-03-01')]);
 
     assert.deepEqual([futureOutcomes, todayOutcomes], [['validation_failed'], ['applied']]);

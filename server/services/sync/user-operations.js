@@ -1,11 +1,11 @@
 import { applyUserChanges } from '../users.js';
 import { APPLIED, createRejection, STALE } from './outcomes.js';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 const DATE_IN_FUTURE = createRejection('validation_failed', {
   field: 'date',
-  message: 'date: Must be at most 365 days after the current date',
+  message: 'date: Must be at most one day after the current date in UTC',
 });
 
 // Each rule returns `{ changes }` for the user, or `{ outcome }`.
@@ -17,7 +17,7 @@ function applySettingsRule({ user }, settings) {
 function applyQuietCheckRule({ user, now }, { date, isQuiet }) {
   if (user.lastQuietCheck !== null && date <= user.lastQuietCheck) return { outcome: STALE };
   // A date from a wrong clock would make every check stale until that date.
-  if (Date.parse(date) - now > YEAR_MS) return { outcome: DATE_IN_FUTURE };
+  if (Date.parse(date) - now > DAY_MS) return { outcome: DATE_IN_FUTURE };
   const quietDaysCount = user.quietDaysCount + (isQuiet ? 1 : 0);
   return { changes: { lastQuietCheck: date, quietDaysCount } };
 }
