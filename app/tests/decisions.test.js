@@ -219,3 +219,28 @@ describe('pausing', () => {
     );
   });
 });
+
+describe('a skip of a late box', () => {
+  async function openSkipSheet(intervalDays) {
+    const lateBox = { intervalDays, nextArrivalDate: '2027-03-19', scheduledTransitDays: 3 };
+    const app = await renderApp({ ...createDeliveryRows(lateBox), now: '2027-03-20T08:00' });
+    await pressButton('I skipped');
+    return app;
+  }
+
+  it('previews the order date of the plan’s next box', async () => {
+    await openSkipSheet(30);
+
+    expect(screen.getByText('Order date Wed, Apr 7')).toBeOnTheScreen();
+  });
+
+  it('saves its prefilled date when the box is more than an interval late', async () => {
+    const { api } = await openSkipSheet(7);
+
+    await pressButton('Save');
+
+    expect(api.listRows('deliveries')).toMatchObject([
+      { nextProcessDate: '2027-03-15', nextArrivalDate: '2027-03-18' },
+    ]);
+  });
+});

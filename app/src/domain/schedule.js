@@ -50,15 +50,6 @@ export function advanceSchedule(delivery) {
   return createSchedule(delivery, projectProcessDate(delivery, 1));
 }
 
-/** Moves the processing date by as many days as the arrival date. */
-export function shiftSchedule(delivery, newArrivalDate) {
-  const dayCount = countDaysBetween(delivery.nextArrivalDate, newArrivalDate);
-  return {
-    nextProcessDate: addCalendarDays(delivery.nextProcessDate, dayCount),
-    nextArrivalDate: newArrivalDate,
-  };
-}
-
 /** Returns `delivery` on the given dates. A new processing date needs a new decision. */
 export function rescheduleDelivery(delivery, { nextProcessDate, nextArrivalDate }) {
   const isSameOrder = nextProcessDate === delivery.nextProcessDate;
@@ -77,6 +68,31 @@ export function advanceDelivery(delivery) {
     keptProcessDate: null,
     scheduledTransitDays: null,
   };
+}
+
+/**
+ * Moves the processing date by as many days as the arrival date. The shifted dates still include a
+ * late box's delay, so `scheduledTransitDays` stays.
+ */
+export function shiftDelivery(delivery, newArrivalDate) {
+  const dayCount = countDaysBetween(delivery.nextArrivalDate, newArrivalDate);
+  const shifted = rescheduleDelivery(delivery, {
+    nextProcessDate: addCalendarDays(delivery.nextProcessDate, dayCount),
+    nextArrivalDate: newArrivalDate,
+  });
+  return { ...shifted, scheduledTransitDays: delivery.scheduledTransitDays };
+}
+
+/** A skip to the plan's next box keeps `anchorDay`; any other date resets it. */
+export function skipDelivery(delivery, newArrivalDate) {
+  return shiftDelivery(advanceDelivery(delivery), newArrivalDate);
+}
+
+/** The plan's next box can be due before a box that is more than an interval late. */
+export function getEarliestSkipDate(delivery) {
+  const followingDate = addCalendarDays(delivery.nextArrivalDate, 1);
+  const scheduledDate = advanceSchedule(delivery).nextArrivalDate;
+  return scheduledDate < followingDate ? scheduledDate : followingDate;
 }
 
 /** `unit` is 'days', 'weeks' or 'months'. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../constants/limits';
 import { addCalendarDays, countDaysBetween } from '../domain/calendar';
-import { advanceSchedule } from '../domain/schedule';
+import { advanceSchedule, getEarliestSkipDate } from '../domain/schedule';
 import { createCountSchema } from './numberFields';
 
 // A decision's `kind` is 'skip', 'defer' or 'advance' (moved earlier).
@@ -19,6 +19,7 @@ export function toDayCount({ delivery, kind, newArrivalDate }) {
 }
 
 export function getArrivalDateRange({ delivery, kind }) {
+  if (kind === 'skip') return { minimumDate: getEarliestSkipDate(delivery) };
   const [minimumDate, maximumDate] = [1, LIMITS.maxDaysDeferred]
     .map((dayCount) => toNewArrivalDate({ delivery, kind, dayCount }))
     .sort();

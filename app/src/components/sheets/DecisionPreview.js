@@ -1,6 +1,5 @@
 import { getStatusAppearance } from '../../constants/statuses';
 import { computeForecast } from '../../domain/forecast';
-import { shiftSchedule } from '../../domain/schedule';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReadings } from '../../hooks/useReadings';
 import { useSelector } from '../../hooks/useSelector';
@@ -13,22 +12,21 @@ import Column from '../layout/Column';
 import Row from '../layout/Row';
 import Pill from '../Pill';
 
-/** The order date and the verdict that `delivery` would have with `newArrivalDate`. */
-export default function DecisionPreview({ delivery, newArrivalDate }) {
+/** The order date and the verdict of `delivery`, whose new dates are not saved yet. */
+export default function DecisionPreview({ delivery }) {
   const { formatWeekdayDate } = useFormatter();
   const { bufferDays } = useSelector(selectUser);
   const today = useSelector(selectToday);
   const readings = useReadings(delivery.id);
-  const shiftedDelivery = { ...delivery, ...shiftSchedule(delivery, newArrivalDate) };
-  const forecast = computeForecast({ delivery: shiftedDelivery, readings, bufferDays, today });
-  const summary = { delivery: shiftedDelivery, forecast, status: forecast?.status };
+  const forecast = computeForecast({ delivery, readings, bufferDays, today });
+  const summary = { delivery, forecast, status: forecast?.status };
 
   return (
     <Card>
       <Row isWrapping>
         <Column basis={130}>
           <AppText variant="label">After this change</AppText>
-          <Caption>Order date {formatWeekdayDate(shiftedDelivery.nextProcessDate)}</Caption>
+          <Caption>Order date {formatWeekdayDate(delivery.nextProcessDate)}</Caption>
         </Column>
         <Pill {...getStatusAppearance(summary)} />
       </Row>

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { shiftDelivery, skipDelivery } from '../../domain/schedule';
 import {
   createDayCountSchema,
   createDecisionSchema,
@@ -37,6 +38,7 @@ export default function DecisionSheet({ summary, initialKind }) {
   });
   const { kind, newArrivalDate } = useWatch({ control: form.control });
   const decision = DECISIONS[kind];
+  const applyDecision = kind === 'skip' ? skipDelivery : shiftDelivery;
   const submission = useSheetSubmit(form, () => ({
     undoRecord: actions[decision.actionName](delivery.id, { newArrivalDate }),
     message: `${decision.label}. Next box: ${formatter.formatDate(newArrivalDate)}`,
@@ -87,7 +89,7 @@ export default function DecisionSheet({ summary, initialKind }) {
         onChange={handleDateChange}
         {...getArrivalDateRange({ delivery, kind })}
       />
-      <DecisionPreview delivery={delivery} newArrivalDate={newArrivalDate} />
+      <DecisionPreview delivery={applyDecision(delivery, newArrivalDate)} />
     </BoxSheet>
   );
 }

@@ -2,19 +2,19 @@ import { LIMITS } from '../../constants/limits';
 import { UserInputError } from '../../utils/errors';
 import { countDaysBetween } from '../calendar';
 import { computeValueSaved } from '../ledger';
-import { advanceDelivery, countTransitDays, rescheduleDelivery, shiftSchedule } from '../schedule';
+import {
+  countTransitDays,
+  getEarliestSkipDate,
+  rescheduleDelivery,
+  shiftDelivery,
+  skipDelivery,
+} from '../schedule';
 import { createDeliveryUpsert, createUpsert } from './changes';
 
-function assertLaterArrival(delivery, newArrivalDate) {
-  if (newArrivalDate <= delivery.nextArrivalDate) {
-    throw new UserInputError('Choose a date after the one on which this box was due.');
-  }
-}
+const LATER_DATE_MESSAGE = 'Choose a date after the one on which this box was due.';
 
-/** The shifted dates still include a late box's delay, so `scheduledTransitDays` stays. */
-function shiftDelivery(delivery, newArrivalDate) {
-  const shifted = rescheduleDelivery(delivery, shiftSchedule(delivery, newArrivalDate));
-  return { ...shifted, scheduledTransitDays: delivery.scheduledTransitDays };
+function assertLaterArrival(delivery, newArrivalDate) {
+  if (newArrivalDate <= delivery.nextArrivalDate) throw new UserInputError(LATER_DATE_MESSAGE);
 }
 
 function createLedgerInsert({ delivery, now, createId }, { kind, daysDeferred }) {
@@ -30,14 +30,11 @@ function createLedgerInsert({ delivery, now, createId }, { kind, daysDeferred })
   });
 }
 
-/** A skip to the plan's next box keeps `anchorDay`; any other date resets it. */
 export function recordSkip(context, { newArrivalDate }) {
   const { delivery } = context;
-  assertLaterArrival(delivery, newArrivalDate);
-  const advanced = advanceDelivery(delivery);
-  const isOnSchedule = newArrivalDate === advanced.nextArrivalDate;
+  if (newArrivalDate < getEarliestSkipDate(delivery)) throw new UserInputError(LATER_DATE_MESSAGE);
   return [
-    createDeliveryUpsert(isOnSchedule ? advanced : shiftDelivery(delivery, newArrivalDate)),
+    createDeliveryUpsert(skipDelivery(delivery, newArrivalDate)),
     createLedgerInsert(context, { kind: 'skip', daysDeferred: null }),
   ];
 }
