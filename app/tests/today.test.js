@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createUser } from './factories';
+import { createUser, toInstant } from './factories';
 import { reopenApp } from './support/deviceEvents';
 import { getButton, listTexts } from './support/queries';
 import { advanceTime, renderApp } from './support/renderApp';
@@ -131,5 +131,18 @@ describe('Quiet Days', () => {
     await renderApp({ user: createUser({ quietDaysCount: 7 }) });
 
     expect(getQuietDays()).toHaveAccessibleName(/^7 Quiet Days /);
+  });
+});
+
+describe('a paused delivery that runs out on 31 March', () => {
+  it.each([
+    ['2027-03-24T08:00', ['Nothing needs a decision']],
+    ['2027-03-24T10:00', ['1 delivery needs a decision', 'Time to resume']],
+    ['2027-03-31T10:00', ['1 delivery needs a decision', 'Time to resume']],
+    ['2027-04-01T10:00', ['Nothing needs a decision']],
+  ])('at %s shows %j', async (now, expectedTexts) => {
+    await renderApp({ ...createDeliveryRows({ pausedAt: toInstant('2027-03-01T09:00') }), now });
+
+    expect(listTexts(/needs a decision|Time to resume/)).toEqual(expectedTexts);
   });
 });

@@ -2,7 +2,7 @@ import { computeAdvice, NO_ADVICE } from './advice';
 import { addCalendarDays, toCalendarDate } from './calendar';
 import { compareStrings } from './collections';
 import { computeForecast } from './forecast';
-import { getPhase, getReminderDate, isUndecidedPhase } from './phase';
+import { getPhase, getReminderDate, isTimeToResume, isUndecidedPhase } from './phase';
 import { getLeadDays, getReadOnlyDeliveryIds, isPaidTier } from './tier';
 
 function getDecideByDate({ nextProcessDate }, advice, today) {
@@ -23,6 +23,7 @@ export function summarizeDelivery({ delivery, forecast, bufferDays, leadDays, is
   const phase = getPhase({ delivery, leadDays, now });
   const status = forecast && phase !== 'paused' ? forecast.status : null;
   const advice = status ? computeAdvice({ delivery, forecast, bufferDays, today }) : NO_ADVICE;
+  const isResumeDue = isTimeToResume({ delivery, forecast, leadDays, now });
   return {
     delivery,
     forecast,
@@ -33,7 +34,8 @@ export function summarizeDelivery({ delivery, forecast, bufferDays, leadDays, is
     decideByDate: getDecideByDate(delivery, advice, today),
     advice,
     hasRunOut: forecast != null && forecast.runOutDate < today,
-    needsDecision: !isReadOnly && isDecisionPending(phase, status),
+    isResumeDue,
+    needsDecision: !isReadOnly && (isResumeDue || isDecisionPending(phase, status)),
     isReadOnly,
   };
 }
@@ -62,7 +64,7 @@ export function isInactiveSummary({ phase, isReadOnly }) {
 }
 
 function getUrgencyRank(summary) {
-  if (isInactiveSummary(summary)) return 2;
+  if (isInactiveSummary(summary) && !summary.needsDecision) return 2;
   return summary.status === 'early' || summary.status === 'short' ? 0 : 1;
 }
 

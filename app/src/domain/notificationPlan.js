@@ -12,7 +12,7 @@ import {
   describeResumeReminder,
   describeShortageWarning,
 } from './notificationText';
-import { isUndecidedPhase, NOTIFICATION_HOUR } from './phase';
+import { getResumeReminderDate, isUndecidedPhase, NOTIFICATION_HOUR } from './phase';
 import { findProcessDateAfter, getIdealProcessDate } from './schedule';
 import { isPaidTier } from './tier';
 
@@ -45,15 +45,18 @@ function createOrderCandidate(kind, summary, processDate) {
   return { kind, summary, processDate, fireDate: addCalendarDays(processDate, -summary.leadDays) };
 }
 
-function createIdealOrderCandidate(kind, summary) {
+/** A pause that starts after its reminder's time gets the next notification time instead. */
+function listResumeReminders(summary) {
   const { delivery, forecast } = summary;
-  const processDate = getIdealProcessDate({ delivery, forecast, bufferDays: forecast.bufferDays });
-  return createOrderCandidate(kind, summary, processDate);
+  const reminderDate = getResumeReminderDate(summary);
+  const earliestDate = addCalendarDays(getElapsedDate(new Date(delivery.pausedAt)), 1);
+  const fireDate = reminderDate > earliestDate ? reminderDate : earliestDate;
+  return fireDate <= forecast.runOutDate ? [{ kind: 'resumeReminder', summary, fireDate }] : [];
 }
 
 function listReminders(summary) {
   const { delivery, forecast, phase } = summary;
-  if (phase === 'paused' && forecast) return [createIdealOrderCandidate('resumeReminder', summary)];
+  if (phase === 'paused' && forecast) return listResumeReminders(summary);
   if (!isUndecidedPhase(phase)) return [];
   return [createOrderCandidate('reminder', summary, delivery.nextProcessDate)];
 }
@@ -68,8 +71,10 @@ function listLaterReminders(summary, today) {
 }
 
 function listShortageWarnings(summary) {
-  if (summary.status !== 'short' || !isUndecidedPhase(summary.phase)) return [];
-  return [createIdealOrderCandidate('shortageWarning', summary)];
+  const { delivery, forecast, status, phase } = summary;
+  if (status !== 'short' || !isUndecidedPhase(phase)) return [];
+  const processDate = getIdealProcessDate({ delivery, forecast, bufferDays: forecast.bufferDays });
+  return [createOrderCandidate('shortageWarning', summary, processDate)];
 }
 
 function listReadingReminders(summary, nextCandidate) {

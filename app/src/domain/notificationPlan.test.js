@@ -59,6 +59,14 @@ describe('reminders', () => {
   it.each([false, true])('gives a paused delivery one, with includeFollowUps %s', (value) => {
     expect(listPlan([PAUSED], { includeFollowUps: value })).toEqual(['resumeReminder 03-24']);
   });
+
+  it.each([
+    ['the next morning', { remaining: 7, now: '03-01' }, ['resumeReminder 03-02']],
+    ['only once', { remaining: 7, now: '03-02' }, []],
+    ['never after the run-out date', { remaining: 0, now: '03-01' }, []],
+  ])('reminds of a pause with little supply %s', (_description, { remaining, now }, expected) => {
+    expect(listPlan([{ ...PAUSED, levels: { '03-01': remaining } }], { now })).toEqual(expected);
+  });
 });
 
 describe('follow-ups', () => {

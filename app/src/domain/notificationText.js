@@ -3,6 +3,7 @@ import { endSentence, formatCount } from '../utils/formatter';
 import { computeAdvice } from './advice';
 import { countDaysBetween } from './calendar';
 import { estimateRemaining } from './forecast';
+import { suggestResumeDates } from './schedule';
 import { describeDayCount, describeShortfall, describeVerdict } from './verdictText';
 
 // Each function returns the `{ title, body }` of a notification that the user reads on `fireDate`.
@@ -80,11 +81,14 @@ export function describeReadingReminder({ summary, fireDate, formatter }) {
   };
 }
 
-export function describeResumeReminder({ summary, processDate, formatter }) {
-  const runOutDate = formatter.formatWeekdayDate(summary.forecast.runOutDate);
-  const orderDate = formatter.formatWeekdayDate(processDate);
+export function describeResumeReminder({ summary, fireDate, formatter }) {
+  const { delivery, forecast } = summary;
+  const { bufferDays } = forecast;
+  const suggestedDates = suggestResumeDates({ delivery, forecast, bufferDays, today: fireDate });
+  const runOutDate = formatter.formatWeekdayDate(forecast.runOutDate);
+  const orderDate = formatter.formatWeekdayDate(suggestedDates.nextProcessDate);
   return {
-    title: `${summary.delivery.name}: time to resume`,
+    title: `${delivery.name}: time to resume`,
     body: [`Your supply runs out on ${runOutDate}`, `Resume with the order date ${orderDate}`]
       .map(endSentence)
       .join(' '),

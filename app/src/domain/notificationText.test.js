@@ -68,6 +68,13 @@ describe('other delivery notifications', () => {
       body: 'Your supply runs out on Wed, Mar 31. Resume with the order date Fri, Mar 26.',
     });
   });
+
+  it('gives a late resume reminder an order date that is still ahead', () => {
+    const delivery = { pausedAt: toInstant('2027-03-01T09:00'), levels: { '03-01': 3 } };
+    expect(listTexts('resumeReminder', [delivery])[0].body).toBe(
+      'Your supply runs out on Thu, Mar 4. Resume with the order date Wed, Mar 3.',
+    );
+  });
 });
 
 describe('digest text', () => {

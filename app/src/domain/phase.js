@@ -1,9 +1,23 @@
 import { addCalendarDays, toCalendarDate, toLocalDateTime } from './calendar';
+import { getIdealProcessDate } from './schedule';
 
 export const NOTIFICATION_HOUR = 9;
 
 export function getReminderDate(delivery, leadDays) {
   return addCalendarDays(delivery.nextProcessDate, -leadDays);
+}
+
+export function getResumeReminderDate({ delivery, forecast, leadDays }) {
+  const processDate = getIdealProcessDate({ delivery, forecast, bufferDays: forecast.bufferDays });
+  return addCalendarDays(processDate, -leadDays);
+}
+
+/** True from the resume reminder's time through the run-out date. */
+export function isTimeToResume({ delivery, forecast, leadDays, now }) {
+  if (delivery.pausedAt == null || !forecast) return false;
+  if (toCalendarDate(now) > forecast.runOutDate) return false;
+  const reminderDate = getResumeReminderDate({ delivery, forecast, leadDays });
+  return now >= toLocalDateTime(reminderDate, NOTIFICATION_HOUR);
 }
 
 export function getPhase({ delivery, leadDays, now }) {

@@ -74,7 +74,8 @@ export function describeAdvice(summary, formatter) {
   return phase === 'inTransit' && status === 'early' ? ['This box is already ordered.'] : [];
 }
 
-export function describePhase({ phase, decideByDate }, { formatWeekdayDate }) {
+export function describePhase({ phase, decideByDate, isResumeDue }, { formatWeekdayDate }) {
+  if (isResumeDue) return 'Time to resume';
   return PHASE_LABELS[phase] ?? `Decide by ${formatWeekdayDate(decideByDate)}`;
 }
 

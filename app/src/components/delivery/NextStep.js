@@ -25,7 +25,7 @@ export default function NextStep({ summary }) {
   const { tones } = useTheme();
   const formatter = useFormatter();
   const { openUrl } = useOpenLink();
-  const { icon, tone } = PHASE_APPEARANCES[summary.phase];
+  const { icon, tone } = PHASE_APPEARANCES[summary.isResumeDue ? 'decisionDue' : summary.phase];
   const { retailerUrl } = summary.delivery;
 
   return (
