@@ -29,15 +29,24 @@ function describeShortage({ slackDays }) {
   return `It runs out ${describeDayCount(-slackDays)} before arrival.`;
 }
 
+function describeAdvance({ bufferDays, slackDays }, newProcessDate, formatter) {
+  const dayCount = describeDayCount(bufferDays - slackDays);
+  const orderDate = formatter.formatWeekdayDate(newProcessDate);
+  return endSentence(`Bring the order date forward by ${dayCount}, to ${orderDate}`);
+}
+
 function describeRecommendation({ summary, fireDate, formatter }) {
   const { delivery, forecast } = summary;
   const { status, slackDays, bufferDays } = forecast;
   if (status === 'early') return `Push it back by ${describeDayCount(slackDays - bufferDays)}.`;
   if (status === 'ok') return 'The box arrives in time.';
-  if (status === 'tight') return 'It runs out on the day the box arrives.';
   const advice = computeAdvice({ delivery, forecast, bufferDays, today: fireDate });
-  if (!advice.shortfallQuantity) return describeShortage(forecast);
-  return `${describeShortage(forecast)} ${describeShortfall({ delivery, advice }, formatter)}`;
+  const sentences = [
+    status === 'tight' ? 'It runs out on the day the box arrives.' : describeShortage(forecast),
+    advice.newProcessDate && describeAdvance(forecast, advice.newProcessDate, formatter),
+    advice.shortfallQuantity && describeShortfall({ delivery, advice }, formatter),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function describeReminderWithoutVerdict({ summary, processDate, fireDate, formatter }) {
@@ -62,13 +71,9 @@ export function describeReminder({ summary, fireDate, formatter }) {
 
 export function describeShortageWarning({ summary, processDate, formatter }) {
   const { delivery, forecast } = summary;
-  const advance = describeDayCount(forecast.bufferDays - forecast.slackDays);
-  const orderDate = formatter.formatWeekdayDate(processDate);
   return {
     title: `${delivery.name}: ${STATUS_TITLES.short}`,
-    body: endSentence(
-      `${describeShortage(forecast)} Bring the order date forward by ${advance}, to ${orderDate}`,
-    ),
+    body: `${describeShortage(forecast)} ${describeAdvance(forecast, processDate, formatter)}`,
   };
 }
 

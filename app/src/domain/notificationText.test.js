@@ -32,6 +32,15 @@ describe('reminder text', () => {
     expect(body).toBe(`Coffee is ordered ${expected}. Push it back by 18 days.`);
   });
 
+  it.each([
+    [10, 'Bring the order date forward by 2 days, to Sat, Mar 6.'],
+    [9, 'Bring the order date forward by 3 days, to Fri, Mar 5.'],
+  ])('with %i left and a lead of 7 days says "%s"', (remaining, expected) => {
+    const accountOptions = { user: createUser({ defaultLeadDays: 7 }), now: '03-01T08:30' };
+    const [{ body }] = listTexts('reminder', [{ levels: { '03-01': remaining } }], accountOptions);
+    expect(body).toContain(expected);
+  });
+
   it('has no verdict without a reading', () => {
     const [{ body }] = listTexts('reminder', [{ levels: {} }]);
     expect(body).toBe('Coffee is ordered on Monday. Check whether you need this box.');

@@ -1,4 +1,4 @@
-import { endSentence, formatCount } from '../utils/formatter';
+import { endSentence, formatCount, inflectUnit } from '../utils/formatter';
 import { countDaysBetween } from './calendar';
 import { roundUpToStep } from './levelScale';
 import { MIN_LEARNED_SPAN_DAYS } from './restock';
@@ -13,8 +13,6 @@ const PHASE_LABELS = {
   overdue: 'Did it arrive?',
   paused: 'Paused',
 };
-
-const SINGULAR_UNITS = { days: 'day', weeks: 'week', months: 'month' };
 
 export function describeDayCount(dayCount) {
   return dayCount > DAYS_PER_YEAR ? 'more than a year' : formatCount(dayCount, 'day');
@@ -50,16 +48,18 @@ function describePause({ forecast, hasRunOut }, { formatWeekdayDate }) {
   return [endSentence(`Your supply ${hasRunOut ? 'ran' : 'runs'} out on ${runOutDate}`)];
 }
 
-function describeNewDates({ advice, forecast }, { formatWeekdayDate }) {
-  const { rateSource, fitSpanDays } = forecast;
-  const hasShortFit = rateSource === 'fitted' && fitSpanDays < MIN_LEARNED_SPAN_DAYS;
+function describeShortFit({ rateSource, fitSpanDays }) {
+  if (rateSource !== 'fitted' || fitSpanDays >= MIN_LEARNED_SPAN_DAYS) return [];
+  return [`This rests on only ${formatCount(fitSpanDays, 'day')} of readings.`];
+}
+
+function describeNewDates(advice, { formatWeekdayDate }) {
   const { recommendedAdvanceDays, newProcessDate, newArrivalDate, canSkip } = advice;
   return [
     recommendedAdvanceDays && `Bring it forward by ${describeDayCount(recommendedAdvanceDays)}.`,
     endSentence(`Change the order date to ${formatWeekdayDate(newProcessDate)}`),
     endSentence(`The box then arrives on ${formatWeekdayDate(newArrivalDate)}`),
     canSkip && 'You could skip this box instead.',
-    hasShortFit && `This rests on only ${formatCount(fitSpanDays, 'day')} of readings.`,
   ].filter(Boolean);
 }
 
@@ -68,9 +68,10 @@ export function describeAdvice(summary, formatter) {
   const { forecast, status, phase, advice, isReadOnly } = summary;
   if (!forecast) return isReadOnly ? [] : ['Record the level to see when it runs out.'];
   if (phase === 'paused') return describePause(summary, formatter);
-  if (advice.shortfallQuantity) return [describeShortfall(summary, formatter)];
+  const caveats = describeShortFit(forecast);
+  if (advice.shortfallQuantity) return [describeShortfall(summary, formatter), ...caveats];
   if (phase === 'kept' && status !== 'short') return [];
-  if (advice.newProcessDate) return describeNewDates(summary, formatter);
+  if (advice.newProcessDate) return [...describeNewDates(advice, formatter), ...caveats];
   return phase === 'inTransit' && status === 'early' ? ['This box is already ordered.'] : [];
 }
 
@@ -81,5 +82,5 @@ export function describePhase({ phase, decideByDate, isResumeDue }, { formatWeek
 
 export function describeInterval(delivery) {
   const { count, unit } = getInterval(delivery);
-  return count === 1 ? `every ${SINGULAR_UNITS[unit]}` : `every ${count} ${unit}`;
+  return count === 1 ? `every ${inflectUnit('1', unit)}` : `every ${count} ${unit}`;
 }

@@ -131,3 +131,11 @@ describe('describeInterval', () => {
     expect(describeInterval(delivery)).toBe(expected);
   });
 });
+
+it('says when a shortfall rests on a short fit', () => {
+  const summary = createSummary({ levels: { '02-28': 30, '03-01': 25 } });
+  expect(describeAdvice(summary, formatter)).toEqual([
+    'Buy 25 pods to cover the gap.',
+    'This rests on only 1 day of readings.',
+  ]);
+});

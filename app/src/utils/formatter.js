@@ -2,6 +2,10 @@ import pluralize from 'pluralize';
 
 const MIN_TWO_DECIMAL_VALUE = 0.1;
 
+// The default rules give "cooky" and "lense".
+pluralize.addSingularRule(/(cookie|brownie|smoothie|veggie|quiche)s$/i, '$1');
+pluralize.addSingularRule(/(lens)(es)?$/i, '$1');
+
 /** Returns '1 day' or '2 days'. */
 export function formatCount(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,5 +1,5 @@
 import { toInstant } from '../../tests/factories';
-import { createFormatter, formatCount } from './formatter';
+import { createFormatter, formatCount, inflectUnit } from './formatter';
 
 function getFormatter(languageTag) {
   return createFormatter({ languageTag, today: '2027-03-01' });
@@ -50,4 +50,12 @@ describe('createFormatter', () => {
     const { formatMoney } = getFormatter('en-US');
     expect([formatMoney(20, 'EUR'), formatMoney(15, 'USD')]).toEqual(['€20.00', '$15.00']);
   });
+});
+
+it.each([
+  ['cookies', 'cookie'],
+  ['gummies', 'gummy'],
+  ['lenses', 'lens'],
+])('inflects the unit %s to %s', (unitLabel, expected) => {
+  expect(inflectUnit('1', unitLabel)).toBe(expected);
 });

@@ -28,6 +28,10 @@ export default function CadenceFitRow({ summary: { delivery, forecast } }) {
 
   const fittedInterval = describeInterval({ intervalDays });
   const costChange = formatMoney(Math.abs(monthlyCostChange), delivery.currency);
+  const costText =
+    monthlyCostChange === 0
+      ? 'the same'
+      : `${costChange} ${monthlyCostChange > 0 ? 'more' : 'less'} a month`;
 
   function adoptInterval() {
     return runWithUndo(`Now ${fittedInterval}.`, () =>
@@ -44,8 +48,8 @@ export default function CadenceFitRow({ summary: { delivery, forecast } }) {
       {canAdopt && (
         <Column gap="sm" style={styles.suggestion}>
           <AppText variant="caption">
-            A box {fittedInterval}, instead of {describeInterval(delivery)}, would cost {costChange}{' '}
-            {monthlyCostChange > 0 ? 'more' : 'less'} a month. Change it at the retailer first.
+            A box {fittedInterval}, instead of {describeInterval(delivery)}, would cost {costText}.
+            Change it at the retailer first.
           </AppText>
           <Button
             isCompact
