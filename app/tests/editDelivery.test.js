@@ -232,3 +232,22 @@ describe('a change from another device', () => {
     expect(getHeading('Today')).toBeOnTheScreen();
   });
 });
+
+describe('a switch of mode', () => {
+  it('keeps the daily use when it is shown as days per box', async () => {
+    const { api } = await openEditor({ assumedDailyUse: 0.7 });
+
+    await selectOption('Days per box');
+    await pressButton('Save');
+
+    expect(api.listRows('deliveries')).toMatchObject([{ assumedDailyUse: 0.7 }]);
+  });
+
+  it('keeps the saved count of the interval', async () => {
+    await openEditor({ intervalDays: 28 });
+
+    await selectOption('Days');
+
+    expect(screen.getByLabelText('A box every')).toHaveDisplayValue('4');
+  });
+});

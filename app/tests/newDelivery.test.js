@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createDeliveries } from './support/accountFixtures';
 import { syncRemoteChange } from './support/deviceEvents';
 import { getButton, getFieldError, getTimeline } from './support/queries';
@@ -255,6 +256,24 @@ describe('the schedule', () => {
     await selectOption('Months');
 
     expect(screen.getByLabelText('A box every')).toHaveDisplayValue('1');
+  });
+
+  it('keeps a typed count when the interval unit changes', async () => {
+    await openEditor();
+    await fillFields({ 'A box every': '30' });
+
+    await selectOption('Weeks');
+
+    expect(screen.getByLabelText('A box every')).toHaveDisplayValue('30');
+  });
+
+  it('takes the suggested order date only from a calendar that shows it as chosen', async () => {
+    await openEditor();
+
+    await pressButton(/^Next order date/);
+
+    const expectedText = Platform.select({ ios: 'Mon, Mar 8', android: 'Choose a date' });
+    expect(getButton(`Next order date: ${expectedText}`)).toBeOnTheScreen();
   });
 
   it('moves the arrival with the order date', async () => {

@@ -40,19 +40,20 @@ export function createNewDeliveryValues({ locale }) {
 
 export function toDeliveryValues({ delivery, locale }) {
   const toText = (value) => toInputText(value, locale.decimalSeparator);
-  const { assumedDailyUse } = delivery;
+  const toRoundedText = (value) => toText(roundForDisplay(value, STORED_VALUE_DIGITS));
+  const { assumedDailyUse, packageQty } = delivery;
   const interval = getInterval(delivery);
 
   return {
     category: delivery.category,
     name: delivery.name,
-    packageQty: toText(delivery.packageQty),
+    packageQty: toText(packageQty),
     unitLabel: delivery.unitLabel,
     remaining: '',
     usageMode: 'dailyUse',
-    usage: assumedDailyUse ? toText(roundForDisplay(assumedDailyUse, STORED_VALUE_DIGITS)) : '',
+    usage: assumedDailyUse ? toRoundedText(assumedDailyUse) : '',
     usageInNewUnit: '',
-    daysPerBox: '',
+    daysPerBox: assumedDailyUse ? toRoundedText(packageQty / assumedDailyUse) : '',
     intervalCount: String(interval.count),
     intervalUnit: interval.unit,
     nextProcessDate: delivery.nextProcessDate,
@@ -137,13 +138,18 @@ export function createDeliverySchema({ values, delivery, locale }) {
     retailerUrl: createOptionalSchema(retailerUrlSchema),
   };
 
+  /** A stored rate is shown rounded; while its text is unchanged, it keeps all of its digits. */
+  function isUsageUnchanged() {
+    if (!delivery || hasNewUnit) return false;
+    const storedValues = toDeliveryValues({ delivery, locale });
+    const fieldNames = usageFieldName === 'usage' ? ['usage'] : ['daysPerBox', 'packageQty'];
+    return fieldNames.every((name) => values[name] === storedValues[name]);
+  }
+
   function computeDailyUse(usage, packageQty) {
     if (usage === null) return null;
-    if (values.usageMode === 'daysPerBox') return packageQty / usage;
-    // A learned rate is shown rounded; while its text is unchanged, it keeps all of its digits.
-    const isUnchanged =
-      delivery && !hasNewUnit && values.usage === toDeliveryValues({ delivery, locale }).usage;
-    return isUnchanged ? delivery.assumedDailyUse : usage;
+    if (isUsageUnchanged()) return delivery.assumedDailyUse;
+    return usageFieldName === 'daysPerBox' ? packageQty / usage : usage;
   }
 
   return z.object(shape).transform(({ [usageFieldName]: usage, intervalCount, ...fields }) => ({

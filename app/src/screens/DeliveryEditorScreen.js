@@ -87,7 +87,7 @@ export default function DeliveryEditorScreen({ navigation, route }) {
         nextFieldName={isNew || hasNewUnit ? 'remaining' : getUsageFieldName({ usageMode })}
       />
       <SupplySection form={form} isNew={isNew} hasNewUnit={hasNewUnit} />
-      <ScheduleSection form={form} />
+      <ScheduleSection form={form} isNew={isNew} />
       <RetailerSection form={form} />
       {delivery && <DeleteDeliveryButton delivery={delivery} onDeleted={disableConfirmation} />}
     </ScrollScreen>

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { inflectUnit } from '../../utils/formatter';
 import Card from '../Card';
 import ChoiceField from '../form/ChoiceField';
 import ScheduleFields from '../form/ScheduleFields';
@@ -10,10 +12,10 @@ const INTERVAL_UNIT_OPTIONS = [
   { value: 'weeks', label: 'Weeks' },
   { value: 'months', label: 'Months' },
 ];
-const SINGULAR_UNITS = { days: 'day', weeks: 'week', months: 'month' };
 const MONTHLY_COUNTS = { days: '30', weeks: '4', months: '1' };
 
-export default function ScheduleSection({ form }) {
+export default function ScheduleSection({ form, isNew }) {
+  const [isCountChosen, setIsCountChosen] = useState(!isNew);
   const [count, unit] = useWatch({
     control: form.control,
     name: ['intervalCount', 'intervalUnit'],
@@ -21,7 +23,7 @@ export default function ScheduleSection({ form }) {
 
   function handleUnitChange(newUnit) {
     form.clearErrors('intervalCount');
-    if (count !== MONTHLY_COUNTS[unit]) return;
+    if (isCountChosen) return;
     form.setValue('intervalCount', MONTHLY_COUNTS[newUnit], { shouldDirty: true });
   }
 
@@ -39,8 +41,9 @@ export default function ScheduleSection({ form }) {
           form={form}
           name="intervalCount"
           label="A box every"
-          suffix={count === '1' ? SINGULAR_UNITS[unit] : unit}
+          suffix={inflectUnit(count, unit)}
           inputMode="numeric"
+          onChangeText={() => setIsCountChosen(true)}
         />
         <ScheduleFields form={form} />
       </Card>

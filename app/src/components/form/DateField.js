@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { LIMITS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -16,8 +16,8 @@ import Touchable from '../Touchable';
 import FieldFrame from './FieldFrame';
 
 /**
- * The calendar date `name` of a react-hook-form `form`. A tap opens the device's date picker, and
- * fills an empty field with `suggestedDate`, since iOS reports no tap on the day that it opens on.
+ * The calendar date `name` of a react-hook-form `form`. A tap opens the device's date picker, on
+ * `suggestedDate` if the field is empty.
  */
 export default function DateField({
   form,
@@ -44,7 +44,8 @@ export default function DateField({
 
   function handlePress() {
     Keyboard.dismiss();
-    if (field.value === null) handleChange(suggestedDate);
+    // Unlike Android's dialog, an inline calendar reports no tap on the day that it opens on.
+    if (field.value === null && Platform.OS !== 'android') handleChange(suggestedDate);
     setIsOpen(!isOpen);
   }
 
@@ -69,7 +70,7 @@ export default function DateField({
       {isOpen && (
         <DatePicker
           label={label}
-          value={field.value}
+          value={field.value ?? suggestedDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           accentColor={tones.brand.shape}
