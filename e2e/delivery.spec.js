@@ -30,6 +30,17 @@ test('updates the timeline after a drag of the dial', async ({ app }) => {
   await expect(app.getTimeline()).toHaveAccessibleName('Timeline. Runs out Mar 16. Arrives Mar 11');
 });
 
+test('ignores a tap that lands on Undo as it appears', async ({ app }) => {
+  await expect(app.getButton('Turn on reminders')).toBeHidden();
+  await app.page.clock.pauseAt('2027-03-01T13:00:00Z');
+  await app.pressButton('I paused it');
+
+  await app.getButton('Undo').click({ force: true });
+  await app.page.clock.resume();
+
+  await expect(app.getButton('Resume')).toBeVisible();
+});
+
 test('follows a delivery through a deferral and an arrival into its next cycle', async ({
   app,
 }) => {

@@ -7,6 +7,11 @@ import { computeForecast, estimateRemaining, getAssumedDailyRate } from './forec
 const RESTOCK_PACKAGE_FRACTION = 0.25;
 export const MIN_LEARNED_SPAN_DAYS = 7;
 
+/** False during a delivery's first cycle. */
+export function hasRestocked({ restockAt, createdAt }) {
+  return restockAt > createdAt;
+}
+
 function getInstantAfter(readings, earliestTime) {
   const time = readings.reduce(
     (latestTime, { takenAt }) => Math.max(latestTime, Date.parse(takenAt) + 1),
@@ -29,7 +34,7 @@ export function getReadingInstant({ delivery, readings, date, now }) {
 }
 
 /** Returns the forecast as of `date`, from the readings before a new reading on that date. */
-function computePriorForecast({ delivery, readings, date, now }) {
+export function computePriorForecast({ delivery, readings, date, now }) {
   const instant = getReadingInstant({ delivery, readings, date, now });
   const priorReadings = readings.filter(({ takenAt }) => takenAt < instant);
   return computeForecast({ delivery, readings: priorReadings, bufferDays: 0, today: date });

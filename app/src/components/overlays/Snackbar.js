@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
+import DoubleTapGuard from './DoubleTapGuard';
 
 const DURATION_MS = 8000;
 // Clears the tab bar, and a screen's footer.
@@ -44,6 +45,7 @@ export default function Snackbar({ content, onInsetChange, onDismiss }) {
           </AppText>
         </Touchable>
       )}
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { detectRestock } from '../../domain/restock';
+import { computePriorForecast, detectRestock, hasRestocked } from '../../domain/restock';
 import { createLevelSchema, toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReadings } from '../../hooks/useReadings';
@@ -36,9 +36,14 @@ export default function LevelSheet({ summary }) {
   const { formatQuantity } = useFormatter();
   const today = useSelector(selectToday);
   const readings = useReadings(delivery.id);
-  const [isBackdated, setIsBackdated] = useState(false);
+  const [chosenDate, setChosenDate] = useState(null);
   const [pendingRestockKind, setPendingRestockKind] = useState(null);
-  const estimate = forecast?.estimatedRemaining;
+  const date = chosenDate ?? today;
+  const dateForecast =
+    date === today
+      ? forecast
+      : computePriorForecast({ delivery, readings, date, now: device.clock.now() });
+  const estimate = (dateForecast ?? forecast)?.estimatedRemaining;
   const initialLevel = forecast ? roundForDisplay(estimate) : delivery.packageQty;
 
   const form = useSchemaForm(
@@ -47,18 +52,16 @@ export default function LevelSheet({ summary }) {
       // The dial follows the estimate until the user moves it.
       values: {
         remaining: toInputText(initialLevel, device.locale.decimalSeparator),
-        date: today,
+        date,
       },
       resetOptions: KEEP_USER_INPUT,
     },
   );
 
-  function toReading(values) {
-    const date = isBackdated ? values.date : today;
-    const confirmedEstimate =
-      Boolean(forecast) && date === today && values.remaining === initialLevel;
+  function toReading({ remaining }) {
+    const confirmedEstimate = Boolean(dateForecast) && remaining === initialLevel;
     // The unrounded estimate is saved, or slow use would never show in the readings.
-    return { date, confirmedEstimate, remaining: confirmedEstimate ? estimate : values.remaining };
+    return { date, confirmedEstimate, remaining: confirmedEstimate ? estimate : remaining };
   }
 
   const submission = useSheetSubmit(form, (values, restockKind = null) => ({
@@ -118,18 +121,22 @@ export default function LevelSheet({ summary }) {
         delivery={delivery}
         initialLevel={initialLevel}
         hint={
-          forecast
+          dateForecast
             ? `The estimate is ${formatQuantity(initialLevel, delivery.unitLabel)}. If it looks off, drag the dial or tap the number.`
             : 'Drag the dial or tap the number.'
         }
       />
-      {isBackdated ? (
+      {chosenDate ? (
         <DateField
           form={form}
           name="date"
           label="Date of the reading"
-          hint="A reading from before the last refill does not change the verdict."
+          hint={
+            hasRestocked(delivery) &&
+            'A reading from before the last refill does not change the verdict.'
+          }
           maximumDate={today}
+          onChange={setChosenDate}
         />
       ) : (
         <Button
@@ -137,7 +144,7 @@ export default function LevelSheet({ summary }) {
           variant="text"
           icon="calendar-outline"
           label="Taken on an earlier day?"
-          onPress={() => setIsBackdated(true)}
+          onPress={() => setChosenDate(today)}
         />
       )}
     </Sheet>

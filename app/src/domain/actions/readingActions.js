@@ -2,7 +2,12 @@ import { UserInputError } from '../../utils/errors';
 import { isFutureInstant, toCalendarDate } from '../calendar';
 import { listCycleReadings } from '../cycleReadings';
 import { removeFloatError } from '../numbers';
-import { computeRestockCorrection, getReadingInstant, prefillArrival } from '../restock';
+import {
+  computeRestockCorrection,
+  getReadingInstant,
+  hasRestocked,
+  prefillArrival,
+} from '../restock';
 import { isDateInRange } from '../rowSchemas';
 import { advanceDelivery } from '../schedule';
 import { createDelete, createDeliveryUpsert, createReadingInserts, createUpsert } from './changes';
@@ -38,7 +43,7 @@ function applyLearnedRate(delivery, { learnedDailyUse }) {
 
 /** A higher level from before a new delivery's first reading is part of its first cycle. */
 function extendsFirstCycle({ delivery, readings }, { takenAt, remaining }) {
-  if (takenAt >= delivery.restockAt || delivery.restockAt > delivery.createdAt) return false;
+  if (takenAt >= delivery.restockAt || hasRestocked(delivery)) return false;
   const [firstReading] = listCycleReadings({ delivery, readings });
   return firstReading !== undefined && remaining > firstReading.remaining;
 }
