@@ -1,6 +1,18 @@
 import { LIMITS } from '../constants/limits';
-import { groupByKey } from './collections';
+import { groupByKey, pickFields } from './collections';
+import { hasRestocked } from './restock';
 import { getReadOnlyDeliveryIds, isPaidTier } from './tier';
+
+// The fields of a delivery that do not depend on its cycle.
+const RETAINED_FIELDS = [
+  'id',
+  'name',
+  'category',
+  'pricePerBox',
+  'currency',
+  'retailerUrl',
+  'leadDaysOverride',
+];
 
 /**
  * Returns a Map from each file row that the account already has to the account's row. Rows match
@@ -31,14 +43,23 @@ function listNewRows(options) {
   return options.fileRows.filter((row) => !matches.has(row));
 }
 
+/** Readings of a later cycle need that cycle's `restockAt`, or the fit would run across a restock. */
+function listUpdatedDeliveries(deliveryMatches) {
+  return Array.from(deliveryMatches)
+    .filter(
+      ([fileRow, accountRow]) => hasRestocked(fileRow) && fileRow.restockAt > accountRow.restockAt,
+    )
+    .map(([fileRow, accountRow]) => ({ ...fileRow, ...pickFields(accountRow, RETAINED_FIELDS) }));
+}
+
 /** Returns the rows that the account lacks, with the account's ids in their references. */
-function selectNewRows({ exportFile, deliveries, readingsByDeliveryId, ledgerEntries, createId }) {
-  const deliveryMatches = matchRows({
-    fileRows: exportFile.deliveries,
-    accountRows: deliveries,
-    instantField: 'createdAt',
-    detailField: 'name',
-  });
+function selectNewRows({
+  exportFile,
+  deliveryMatches,
+  readingsByDeliveryId,
+  ledgerEntries,
+  createId,
+}) {
   const accountIdsByFileId = new Map(
     Array.from(deliveryMatches, ([fileRow, accountRow]) => [fileRow.id, accountRow.id]),
   );
@@ -77,13 +98,17 @@ function selectNewRows({ exportFile, deliveries, readingsByDeliveryId, ledgerEnt
   };
 }
 
-function exceedsFreeLimit({ newRows, deliveries }) {
+function exceedsFreeLimit({ newRows, updatedDeliveries, deliveries }) {
   if (newRows.deliveries.length > 0) {
     return deliveries.length + newRows.deliveries.length > LIMITS.freeDeliveryCount;
   }
   const readOnlyIds = getReadOnlyDeliveryIds({ deliveries, isPaid: false });
   const isReadOnlyRow = ({ deliveryId }) => readOnlyIds.has(deliveryId);
-  return newRows.readings.some(isReadOnlyRow) || newRows.ledgerEntries.some(isReadOnlyRow);
+  return (
+    updatedDeliveries.some(({ id }) => readOnlyIds.has(id)) ||
+    newRows.readings.some(isReadOnlyRow) ||
+    newRows.ledgerEntries.some(isReadOnlyRow)
+  );
 }
 
 function exceedsReadingLimit({ newRows, readingsByDeliveryId }) {
@@ -95,13 +120,14 @@ function exceedsReadingLimit({ newRows, readingsByDeliveryId }) {
 }
 
 /** The free limit comes last, since an upgrade lifts none of the others. */
-function findExceededLimit({ newRows, deliveries, readingsByDeliveryId, ledgerEntries, isPaid }) {
+function findExceededLimit(options) {
+  const { newRows, deliveries, ledgerEntries, isPaid } = options;
   if (deliveries.length + newRows.deliveries.length > LIMITS.deliveryCount) return 'deliveryCount';
   if (ledgerEntries.length + newRows.ledgerEntries.length > LIMITS.ledgerEntryCount) {
     return 'ledgerEntryCount';
   }
-  if (exceedsReadingLimit({ newRows, readingsByDeliveryId })) return 'readingsPerDelivery';
-  return !isPaid && exceedsFreeLimit({ newRows, deliveries }) ? 'freeDeliveryCount' : null;
+  if (exceedsReadingLimit(options)) return 'readingsPerDelivery';
+  return !isPaid && exceedsFreeLimit(options) ? 'freeDeliveryCount' : null;
 }
 
 function listUpserts(rowsByTable) {
@@ -111,7 +137,7 @@ function listUpserts(rowsByTable) {
 }
 
 /**
- * Returns the changes that add the rows of `exportFile` which the account lacks, and their counts.
+ * Returns the changes that add what `exportFile` has and the account lacks, and their counts.
  * When `exceededLimit` is set, `changes` is empty and the counts say what the file would add.
  */
 export function planImport({
@@ -124,18 +150,36 @@ export function planImport({
   createId,
 }) {
   const account = { deliveries, readingsByDeliveryId, ledgerEntries };
-  const newRows = selectNewRows({ exportFile, ...account, createId });
-  const exceededLimit = findExceededLimit({ newRows, ...account, isPaid: isPaidTier(user, now) });
+  const deliveryMatches = matchRows({
+    fileRows: exportFile.deliveries,
+    accountRows: deliveries,
+    instantField: 'createdAt',
+    detailField: 'name',
+  });
+  const newRows = selectNewRows({ exportFile, deliveryMatches, ...account, createId });
+  const updatedDeliveries = listUpdatedDeliveries(deliveryMatches);
+  const exceededLimit = findExceededLimit({
+    newRows,
+    updatedDeliveries,
+    ...account,
+    isPaid: isPaidTier(user, now),
+  });
   const { updatedAt, ...settings } = exportFile.user;
   const changesSettings = Object.keys(settings).some((name) => settings[name] !== user[name]);
   const users = changesSettings ? [settings] : [];
+  const rowsByTable = {
+    users,
+    ...newRows,
+    deliveries: [...updatedDeliveries, ...newRows.deliveries],
+  };
   return {
-    changes: exceededLimit ? [] : listUpserts({ users, ...newRows }),
+    changes: exceededLimit ? [] : listUpserts(rowsByTable),
+    updatedDeliveryCount: updatedDeliveries.length,
     deliveryCount: newRows.deliveries.length,
     readingCount: newRows.readings.length,
     ledgerEntryCount: newRows.ledgerEntries.length,
     skippedCount: Object.keys(newRows).reduce(
-      (count, table) => count + exportFile[table].length - newRows[table].length,
+      (count, table) => count + exportFile[table].length - rowsByTable[table].length,
       0,
     ),
     changesSettings,

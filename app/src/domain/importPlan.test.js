@@ -6,6 +6,11 @@ import { planImport } from './importPlan';
 import { applyChanges, createAccount } from './tests/fixtures';
 
 const SHARED_INSTANT = toInstant('2027-02-01T08:00');
+const SECOND_CYCLE = {
+  restockAt: toInstant('2027-03-11T08:00'),
+  nextProcessDate: '2027-04-07',
+  nextArrivalDate: '2027-04-10',
+};
 
 function exportAccount(account) {
   return parseExportFile(createJsonExport(account).content);
@@ -103,6 +108,22 @@ describe('rows that the account already has', () => {
       { parentName: 'Espresso', remaining: 29 },
       { parentName: 'Espresso', remaining: 26 },
     ]);
+  });
+
+  it('takes the schedule of a later cycle, and keeps the name and price', () => {
+    const source = createAccount([{ ...SECOND_CYCLE, levels: { '03-01': 30, '03-11': 50 } }]);
+    const target = createAccount([{ name: 'Espresso', pricePerBox: 27 }]);
+    expect(importAccount(source, target).deliveries).toMatchObject([
+      { ...SECOND_CYCLE, name: 'Espresso', pricePerBox: 27 },
+    ]);
+  });
+
+  it.each([
+    ['a later cycle', SECOND_CYCLE],
+    ['a first cycle that was extended backwards', { restockAt: toInstant('2026-12-20T08:00') }],
+  ])('does not change a delivery that is in %s', (_description, fields) => {
+    const source = createAccount([{ restockAt: toInstant('2027-01-01T08:00') }]);
+    expect(planTransfer(source, createAccount([fields])).changes).toEqual([]);
   });
 
   it('tells apart deliveries that share a createdAt', () => {

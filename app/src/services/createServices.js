@@ -44,7 +44,7 @@ export function createServices(device) {
     sync: { syncNow: sync.syncNow },
     purchases: createPurchaseService({ device, sessions, sync, receipts, awaitBilling }),
     notifications: { requestPermission: notifications.requestPermission },
-    dataTransfer: createDataTransferService({ device, store }),
+    dataTransfer: createDataTransferService({ device, store, sync }),
     ...lifecycle,
   };
 }

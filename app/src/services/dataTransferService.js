@@ -7,7 +7,7 @@ import { UserInputError } from '../utils/errors';
 
 const EXPORT_CREATORS = { csv: createCsvExport, json: createJsonExport };
 
-export function createDataTransferService({ device, store }) {
+export function createDataTransferService({ device, store, sync }) {
   const { files, clock, createId } = device;
 
   /** Before the first pull, an export would be incomplete and an import would add duplicates. */
@@ -40,7 +40,10 @@ export function createDataTransferService({ device, store }) {
       const file = await files.pickFile();
       if (!file) return null;
       assertImportSize(file.size);
-      return createPlan(parseExportFile(await file.readText()));
+      const exportFile = parseExportFile(await file.readText());
+      // Another device may have imported the same file.
+      await sync.syncNow();
+      return createPlan(exportFile);
     },
 
     /** Adds all of the plan's rows, or throws and adds none. */

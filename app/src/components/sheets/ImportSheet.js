@@ -26,7 +26,7 @@ export default function ImportSheet({ plan }) {
   const { dataTransfer } = useServices();
   const { closeSheet, showSnackbar } = useOverlays();
   const { formatNumber, formatQuantity } = useFormatter();
-  const { exceededLimit, skippedCount } = plan;
+  const { exceededLimit, skippedCount, updatedDeliveryCount } = plan;
 
   const submission = useGuardedAction(async () => {
     await dataTransfer.applyImport(plan);
@@ -70,6 +70,12 @@ export default function ImportSheet({ plan }) {
           </ListRow>
         ))}
       </ListGroup>
+      {updatedDeliveryCount > 0 && (
+        <Caption>
+          The backup has a later refill of {formatQuantity(updatedDeliveryCount, 'deliveries')}, so
+          its dates and amounts will replace yours.
+        </Caption>
+      )}
       {plan.changesSettings && <Caption>Your settings will change to those in the backup.</Caption>}
       {skippedCount > 0 && (
         <Caption>Skipping {formatQuantity(skippedCount, 'records')} that you already have.</Caption>
