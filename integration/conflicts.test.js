@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { selectors } from './support/app-modules.js';
+import { fixtures, selectors } from './support/app-modules.js';
 import {
   addDelivery,
   fetchServerRows,
@@ -60,8 +60,8 @@ it('sends the outbox after a password change elsewhere ended the session', async
 });
 
 describe('when two devices each add a third delivery on the free tier', () => {
-  async function exceedFreeLimit() {
-    const { first, second } = await startClientPair(server);
+  async function exceedFreeLimit(clientOptions) {
+    const { first, second } = await startClientPair(server, clientOptions);
     addDelivery(first);
     addDelivery(first);
     await syncInOrder(first, second);
@@ -87,6 +87,13 @@ describe('when two devices each add a third delivery on the free tier', () => {
     );
   });
 
+  it('keeps the accepted ones editable when the rejected one is older', async () => {
+    const client = await exceedFreeLimit({ secondClock: new Date('2027-03-01T07:00') });
+
+    const [{ deliveryId }] = client.select(selectRejections);
+    assert.deepEqual([...client.select(selectors.selectReadOnlyDeliveryIds)], [deliveryId]);
+  });
+
   it('stores both after a purchase and one retry', async () => {
     const client = await exceedFreeLimit();
     await client.purchases.purchasePlan('monthly');
@@ -97,6 +104,18 @@ describe('when two devices each add a third delivery on the free tier', () => {
     const { deliveries, readings } = await fetchServerRows(client);
     assert.deepEqual([deliveries.length, readings.length], [4, 4]);
   });
+});
+
+it('adds a file once when a second device imports it before it has pulled', async () => {
+  const { first, second } = await startClientPair(server);
+
+  for (const client of [first, second]) {
+    client.device.files.setPickedText(fixtures.createExportText());
+    await client.dataTransfer.applyImport(await client.dataTransfer.pickImport());
+    await syncInOrder(client);
+  }
+
+  assert.equal((await fetchServerRows(first)).deliveries.length, 1);
 });
 
 it('flags an offline edit of a delivery that a downgrade made read-only', async () => {

@@ -12,11 +12,17 @@ export function getLeadDays({ delivery, user, now }) {
   return delivery.leadDaysOverride ?? user.defaultLeadDays;
 }
 
-/** After a downgrade only the oldest deliveries, up to the free limit, stay editable. */
-export function getReadOnlyDeliveryIds({ deliveries, isPaid }) {
+/**
+ * On the free tier only the oldest deliveries, up to the limit, are editable. Those in `rejectedIds`,
+ * which the server refused to create, rank after all that it holds.
+ */
+export function getReadOnlyDeliveryIds({ deliveries, isPaid, rejectedIds = new Set() }) {
   if (isPaid) return new Set();
-  const oldestFirst = [...deliveries].sort(compareByCreatedAt);
-  return new Set(oldestFirst.slice(LIMITS.freeDeliveryCount).map(({ id }) => id));
+  const getRank = ({ id }) => (rejectedIds.has(id) ? 1 : 0);
+  const ranked = [...deliveries].sort(
+    (left, right) => getRank(left) - getRank(right) || compareByCreatedAt(left, right),
+  );
+  return new Set(ranked.slice(LIMITS.freeDeliveryCount).map(({ id }) => id));
 }
 
 export function canAddDelivery({ deliveryCount, isPaid }) {

@@ -36,9 +36,14 @@ export const selectPendingChangeCount = createSelector(
   (outbox) => outbox.filter((operation) => operation.table !== 'quietChecks').length,
 );
 
+const selectOverLimitDeliveryIds = createSelector([selectRejections], (rejections) => {
+  const limitRejections = rejections.filter(({ code }) => code === 'free_limit_reached');
+  return new Set(limitRejections.map(({ deliveryId }) => deliveryId));
+});
+
 export const selectReadOnlyDeliveryIds = createSelector(
-  [selectDeliveries, selectIsPaid],
-  (deliveries, isPaid) => getReadOnlyDeliveryIds({ deliveries, isPaid }),
+  [selectDeliveries, selectIsPaid, selectOverLimitDeliveryIds],
+  (deliveries, isPaid, rejectedIds) => getReadOnlyDeliveryIds({ deliveries, isPaid, rejectedIds }),
 );
 
 const createUserFieldSelector = (fieldName) => (state) => selectUser(state)?.[fieldName];
