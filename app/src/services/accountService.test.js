@@ -111,6 +111,37 @@ describe('deleteAccount', () => {
     expect(app.select(selectDeliveryCount)).toBe(1);
   });
 
+  describe('after a call with no reply', () => {
+    async function startWithUnansweredDeletion() {
+      const app = await startTestServices();
+      app.api.timeOutNextCall('DELETE /account');
+      await expect(app.account.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+      return app;
+    }
+
+    async function receiveUnauthorized(app) {
+      app.api.failNextCall('GET /sync', { status: 401, code: 'unauthorized' });
+      await app.sync.syncNow();
+    }
+
+    it('clears the device when the next reply is a 401', async () => {
+      const app = await startWithUnansweredDeletion();
+
+      await receiveUnauthorized(app);
+
+      expect(await app.device.storage.getAllKeys()).toEqual([]);
+    });
+
+    it('treats a 401 as an expiry once another call has succeeded', async () => {
+      const app = await startWithUnansweredDeletion();
+      await app.sync.syncNow();
+
+      await receiveUnauthorized(app);
+
+      expect(await app.device.storage.getAllKeys()).toContain('tideover:session');
+    });
+  });
+
   it('clears the device when a sync gets its 401 before the reply', async () => {
     const app = await startTestServices();
     const releaseReply = app.api.holdNextReply('DELETE /account');

@@ -29,7 +29,8 @@ export function createSessionService({ device, store, persistence }) {
       api: createSessionApi(device, {
         token,
         signal,
-        onUnauthorized: () => expireSession(session),
+        onUnauthorized: ({ isAccountDeleted }) =>
+          isAccountDeleted ? endSession(session) : expireSession(session),
       }),
       isActive: () => !signal.aborted,
       updateState(update) {

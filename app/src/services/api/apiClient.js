@@ -54,16 +54,22 @@ export function createAuthApi(device) {
 
 /**
  * The routes of one session. Aborting `signal` cancels its calls, except the two that end a
- * session. `onUnauthorized` is called when the server refuses `token`.
+ * session. `onUnauthorized({ isAccountDeleted })` is called when the server refuses `token`.
  */
 export function createSessionApi(device, { token, signal, onUnauthorized }) {
   const sendWithToken = createRequestSender(device, { Authorization: `Bearer ${token}` });
+  // When a deletion gets no reply, the next reply shows whether it took effect.
+  let isDeletionUnanswered = false;
 
   async function sendRequest(config) {
     try {
-      return await sendWithToken(config);
+      const data = await sendWithToken(config);
+      isDeletionUnanswered = false;
+      return data;
     } catch (error) {
-      if (error.code === 'unauthorized') await onUnauthorized();
+      if (error.code === 'unauthorized') {
+        await onUnauthorized({ isAccountDeleted: isDeletionUnanswered });
+      }
       throw error;
     }
   }
@@ -86,6 +92,10 @@ export function createSessionApi(device, { token, signal, onUnauthorized }) {
 
     logOut: () => sendRequest({ method: 'post', url: '/auth/logout' }),
 
-    deleteAccount: () => sendRequest({ method: 'delete', url: '/account' }),
+    deleteAccount: () =>
+      sendRequest({ method: 'delete', url: '/account' }).catch((error) => {
+        if (error.code === 'unreachable') isDeletionUnanswered = true;
+        throw error;
+      }),
   };
 }
