@@ -23,6 +23,12 @@ describe('isForeground', () => {
 
     expect(appState.isForeground()).toBe(expected);
   });
+
+  it('returns true when the native module reports no state', () => {
+    AppState.currentState = null;
+
+    expect(appState.isForeground()).toBe(true);
+  });
 });
 
 describe('subscribe', () => {

@@ -18,6 +18,14 @@ describe('getDeviceLocale', () => {
     });
   });
 
+  it('throws when the native module fails, since a guessed locale would misread numbers', () => {
+    getLocales.mockImplementationOnce(() => {
+      throw new Error('Module unavailable');
+    });
+
+    expect(getDeviceLocale).toThrow('Module unavailable');
+  });
+
   it('uses defaults for the fields that the native module cannot determine', () => {
     getLocales.mockReturnValueOnce([
       { languageTag: 'en', decimalSeparator: null, currencyCode: null },

@@ -19,6 +19,19 @@ describe('subscribeToReconnect', () => {
     expect(listener).toHaveBeenCalledTimes(expectedCallCount);
   });
 
+  it('logs a failure of the native module instead of throwing it', () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const error = new Error('No connectivity service');
+    addNetworkStateListener.mockImplementationOnce(() => {
+      throw error;
+    });
+
+    const unsubscribe = network.subscribeToReconnect(jest.fn());
+    unsubscribe();
+
+    expect(warn).toHaveBeenCalledWith('Subscribing to the network state failed:', error);
+  });
+
   it('removes the native listener on unsubscribe', () => {
     const remove = jest.fn();
     addNetworkStateListener.mockReturnValueOnce({ remove });
