@@ -26,6 +26,12 @@ const importZones = [
     'domain',
     'utils',
   ]),
+  {
+    target: './app/src/constants',
+    from: './app/src',
+    except: ['./constants', './services/api/generated'],
+    message: 'Constants import only each other and the generated API schemas.',
+  },
   ...createLayerZones('./server', ['routes', 'services', 'repositories']),
   {
     target: ['./app', './server'],

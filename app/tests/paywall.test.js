@@ -32,6 +32,16 @@ describe('the offer', () => {
     ).not.toBeChecked();
   });
 
+  it('offers Restore when the plans fail to load', async () => {
+    const { device } = await renderApp(createNamedRows(['Coffee', 'Razors', 'Soap']));
+    jest.spyOn(device.billing, 'getPlans').mockRejectedValue(new Error('Store unavailable'));
+
+    await openTab('Shelf');
+    await pressButton('Add delivery');
+
+    expect(getButton('Restore purchases')).toBeOnTheScreen();
+  });
+
   it('states the renewal terms of the selected plan, with the legal links', async () => {
     await openPaywall();
 

@@ -20,8 +20,9 @@
     removed when you sign out, or after 90 days without use.
   </li>
   <li>
-    Hashes of sign-in codes, and counts of sign-in attempts under hashes of your email and IP
-    addresses. These protect your account, and are removed within two hours.
+    Hashes of sign-in codes with the address that each was sent to, and counts of sign-in attempts
+    under hashes of your email and IP addresses. These protect your account, and are removed within
+    two hours.
   </li>
   <li>
     For each item that you delete, its random identifier, so that your other devices delete it too.

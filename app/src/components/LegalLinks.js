@@ -1,19 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { SERVER_PAGES } from '../constants/serverPages';
 import { useOpenLink } from '../hooks/useOpenLink';
 import Button from './Button';
 import Row from './layout/Row';
-
-const PAGES = [
-  { label: 'Terms of use', path: '/terms' },
-  { label: 'Privacy policy', path: '/privacy' },
-];
 
 export default function LegalLinks() {
   const { openServerPage } = useOpenLink();
 
   return (
     <Row isWrapping gap="none" style={styles.row}>
-      {PAGES.map(({ label, path }) => (
+      {SERVER_PAGES.map(({ label, path }) => (
         <Button
           key={path}
           isCompact

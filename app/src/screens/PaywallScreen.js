@@ -85,23 +85,24 @@ export default function PaywallScreen({ navigation, route }) {
     );
   }
 
-  const purchaseFooter = (
-    <>
-      {OUTCOME_MESSAGES[outcome] && <Banner tone="info" message={OUTCOME_MESSAGES[outcome]} />}
-      {outcome === 'pending' ? (
-        <Button label="Done" onPress={navigation.goBack} />
-      ) : (
-        <SubmitButton
-          label={purchase.errorMessage ? 'Try again' : 'Purchase'}
-          submission={purchase}
-        />
-      )}
-    </>
-  );
-  const closeFooter = <Button variant="neutral" label="Not now" onPress={navigation.goBack} />;
+  function renderMainButton() {
+    if (outcome === 'pending') return <Button label="Done" onPress={navigation.goBack} />;
+    if (!selectedPlan) {
+      return <Button variant="neutral" label="Not now" onPress={navigation.goBack} />;
+    }
+    const label = purchase.errorMessage ? 'Try again' : 'Purchase';
+    return <SubmitButton label={label} submission={purchase} />;
+  }
 
   return (
-    <ScrollScreen footer={selectedPlan ? purchaseFooter : closeFooter}>
+    <ScrollScreen
+      footer={
+        <>
+          {OUTCOME_MESSAGES[outcome] && <Banner tone="info" message={OUTCOME_MESSAGES[outcome]} />}
+          {renderMainButton()}
+        </>
+      }
+    >
       <HeroCard>
         <AppText variant="subheading" color="onFill">
           Your whole shelf, right on time
@@ -118,13 +119,13 @@ export default function PaywallScreen({ navigation, route }) {
         onSelect={setSelectedPlanId}
       />
       <PaidFeatureList />
+      {(selectedPlan || plansState.errorMessage) && (
+        <SubmitButton variant="outline" label="Restore purchases" submission={restore} />
+      )}
       {selectedPlan && (
-        <>
-          <SubmitButton variant="outline" label="Restore purchases" submission={restore} />
-          <AppText variant="footnote" color="textSecondary">
-            {describeTerms(selectedPlan, formatter)}
-          </AppText>
-        </>
+        <AppText variant="footnote" color="textSecondary">
+          {describeTerms(selectedPlan, formatter)}
+        </AppText>
       )}
       <LegalLinks />
     </ScrollScreen>

@@ -1,3 +1,4 @@
+import { SERVER_PAGES } from '../../constants/serverPages';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import Caption from '../Caption';
@@ -10,9 +11,9 @@ export default function AboutSection() {
 
   return (
     <ListGroup title="About">
-      <ListRow title="Privacy policy" onPress={() => openServerPage('/privacy')} />
-      <ListRow title="Terms of use" onPress={() => openServerPage('/terms')} />
-      <ListRow title="How deletion works" onPress={() => openServerPage('/delete-account')} />
+      {SERVER_PAGES.map(({ label, path }) => (
+        <ListRow key={path} title={label} onPress={() => openServerPage(path)} />
+      ))}
       <ListRow title="Version">
         <Caption>{appVersion}</Caption>
       </ListRow>

@@ -13,7 +13,6 @@ const RECORD_TYPES = {
   readings: { label: 'Reading', correctionScreen: 'ReadingHistory' },
   ledgerEntries: { label: 'Ledger entry' },
   users: { label: 'Settings' },
-  quietChecks: { label: 'Quiet Day' },
 };
 
 const TIER_REASONS = {
