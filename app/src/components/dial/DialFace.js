@@ -10,6 +10,7 @@ const RING_WIDTH = 18;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const FILL_RADIUS = 74;
 const KNOB_RADIUS = 15;
+const LABEL_WIDTH = 34;
 const TICK_COUNT = 40;
 
 function createRadialLine(turn, innerRadius, outerRadius) {
@@ -33,6 +34,8 @@ export default function DialFace({ size, fraction, packageFraction }) {
   const clipId = useId();
   const knob = getPointAtTurn(fraction, RING_RADIUS);
   const packageLabel = getPointAtTurn(packageFraction, RING_RADIUS);
+  const isLabelCovered =
+    Math.abs(fraction - packageFraction) * RING_LENGTH < KNOB_RADIUS + LABEL_WIDTH / 2;
   const ringProps = { r: RING_RADIUS, fill: 'none', strokeWidth: RING_WIDTH };
 
   return (
@@ -58,18 +61,27 @@ export default function DialFace({ size, fraction, packageFraction }) {
         strokeLinecap="round"
         transform="rotate(-90)"
       />
-      <G transform={`translate(${packageLabel.x.toFixed(2)} ${packageLabel.y.toFixed(2)})`}>
-        <Rect x={-17} y={-7} width={34} height={14} rx={7} fill={colors.surface} />
-        <Text
-          y={3.5}
-          textAnchor="middle"
-          fontFamily={FONTS.semiBold}
-          fontSize={10}
-          fill={colors.textSecondary}
-        >
-          1 box
-        </Text>
-      </G>
+      {!isLabelCovered && (
+        <G transform={`translate(${packageLabel.x.toFixed(2)} ${packageLabel.y.toFixed(2)})`}>
+          <Rect
+            x={-LABEL_WIDTH / 2}
+            y={-7}
+            width={LABEL_WIDTH}
+            height={14}
+            rx={7}
+            fill={colors.surface}
+          />
+          <Text
+            y={3.5}
+            textAnchor="middle"
+            fontFamily={FONTS.semiBold}
+            fontSize={10}
+            fill={colors.textSecondary}
+          >
+            1 box
+          </Text>
+        </G>
+      )}
       <Circle
         cx={knob.x}
         cy={knob.y}
