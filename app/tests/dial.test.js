@@ -159,6 +159,16 @@ describe('setting the level', () => {
     expect(api.listRows('readings')[1]).toMatchObject({ remaining: 28, confirmedEstimate: true });
   });
 
+  it('estimates a day between two readings from their fitted rate', async () => {
+    const rows = createDeliveryRows({ levels: { '2027-03-01': 30, '2027-03-05': 28 } });
+    await openDial({ ...rows, now: '2027-03-05T09:00' });
+
+    await pressButton('Taken on an earlier day?');
+    await pickDate('Date of the reading', '2027-03-03');
+
+    expect(getAmountField()).toHaveDisplayValue('29');
+  });
+
   it('keeps a typed level when the date changes', async () => {
     await openDial({ now: '2027-03-05T08:00' });
     await fillFields({ 'Amount left': '27' });

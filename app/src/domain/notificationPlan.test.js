@@ -60,6 +60,11 @@ describe('reminders', () => {
     expect(listPlan([PAUSED], { includeFollowUps: value })).toEqual(['resumeReminder 03-24']);
   });
 
+  it('reminds of a pause a day before its order date with a lead of 0', () => {
+    const user = createUser({ defaultLeadDays: 0 });
+    expect(listPlan([PAUSED], { user })).toEqual(['resumeReminder 03-25']);
+  });
+
   it.each([
     ['the next morning', { remaining: 7, now: '03-01' }, ['resumeReminder 03-02']],
     ['only once', { remaining: 7, now: '03-02' }, []],

@@ -9,7 +9,8 @@ export function getReminderDate(delivery, leadDays) {
 
 export function getResumeReminderDate({ delivery, forecast, leadDays }) {
   const processDate = getIdealProcessDate({ delivery, forecast, bufferDays: forecast.bufferDays });
-  return addCalendarDays(processDate, -leadDays);
+  // An order cannot be resumed for the same day.
+  return addCalendarDays(processDate, -Math.max(1, leadDays));
 }
 
 /** True from the resume reminder's time through the run-out date. */

@@ -34,10 +34,22 @@ export function getReadingInstant({ delivery, readings, date, now }) {
 }
 
 /** Returns the forecast as of `date`, from the readings before a new reading on that date. */
-export function computePriorForecast({ delivery, readings, date, now }) {
+function computePriorForecast({ delivery, readings, date, now }) {
   const instant = getReadingInstant({ delivery, readings, date, now });
   const priorReadings = readings.filter(({ takenAt }) => takenAt < instant);
   return computeForecast({ delivery, readings: priorReadings, bufferDays: 0, today: date });
+}
+
+/**
+ * Returns the expected level of a new reading on `date`, or null before the cycle's first reading.
+ * Later readings count towards the rate.
+ */
+export function estimateReading({ delivery, readings, date, now }) {
+  const priorForecast = computePriorForecast({ delivery, readings, date, now });
+  if (!priorForecast) return null;
+  const cycleForecast = computeForecast({ delivery, readings, bufferDays: 0, today: date });
+  const { dailyRate } = cycleForecast.rateSource === 'fitted' ? cycleForecast : priorForecast;
+  return estimateRemaining({ lastReading: priorForecast.lastReading, dailyRate }, date);
 }
 
 function isRestockIncrease(delivery, increase) {
@@ -50,9 +62,8 @@ function isBoxDue({ pausedAt, nextProcessDate, nextArrivalDate }, date) {
 
 /** Returns what a new reading suggests: null, 'arrival' or 'manualRestock'. */
 export function detectRestock({ delivery, readings, remaining, date, now }) {
-  const forecast = computePriorForecast({ delivery, readings, date, now });
-  if (!forecast) return null;
-  if (!isRestockIncrease(delivery, remaining - forecast.estimatedRemaining)) return null;
+  const estimate = estimateReading({ delivery, readings, date, now });
+  if (estimate === null || !isRestockIncrease(delivery, remaining - estimate)) return null;
   return isBoxDue(delivery, date) ? 'arrival' : 'manualRestock';
 }
 

@@ -55,7 +55,11 @@ export function rescheduleDelivery(delivery, { nextProcessDate, nextArrivalDate 
   const isSameOrder = nextProcessDate === delivery.nextProcessDate;
   if (isSameOrder && nextArrivalDate === delivery.nextArrivalDate) return delivery;
   const rescheduled = { ...delivery, nextProcessDate, nextArrivalDate, scheduledTransitDays: null };
-  if (isSameOrder) return rescheduled;
+  if (isSameOrder) {
+    const { scheduledTransitDays } = delivery;
+    const isStillLate = countTransitDays(rescheduled) > countTransitDays(delivery);
+    return isStillLate ? { ...rescheduled, scheduledTransitDays } : rescheduled;
+  }
   const anchorDay = delivery.intervalMonths == null ? null : getDayOfMonth(nextProcessDate);
   return { ...rescheduled, anchorDay, keptProcessDate: null };
 }

@@ -3,6 +3,7 @@ import {
   advanceSchedule,
   findProcessDateAfter,
   getInterval,
+  rescheduleDelivery,
   shiftDelivery,
   suggestResumeDates,
   toIntervalFields,
@@ -89,4 +90,13 @@ describe('suggestResumeDates', () => {
     const dates = suggestResumeDates({ delivery, forecast, bufferDays: 2, today: '2027-03-01' });
     expect(dates).toEqual(toSchedule(expected));
   });
+});
+
+it.each([
+  ['keeps the transit time when it is still late', '2027-03-22', '2027-04-10'],
+  ['takes the new transit time when it is not late', '2027-03-10', '2027-04-09'],
+])('a new arrival date for a late box %s', (_description, nextArrivalDate, expectedDate) => {
+  const lateBox = createDelivery({ nextArrivalDate: '2027-03-20', scheduledTransitDays: 3 });
+  const delivery = rescheduleDelivery(lateBox, { nextProcessDate: '2027-03-08', nextArrivalDate });
+  expect(advanceSchedule(delivery).nextArrivalDate).toBe(expectedDate);
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { computePriorForecast, detectRestock, hasRestocked } from '../../domain/restock';
+import { detectRestock, estimateReading, hasRestocked } from '../../domain/restock';
 import { createLevelSchema, toInputText } from '../../forms/numberFields';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReadings } from '../../hooks/useReadings';
@@ -39,12 +39,12 @@ export default function LevelSheet({ summary }) {
   const [chosenDate, setChosenDate] = useState(null);
   const [pendingRestockKind, setPendingRestockKind] = useState(null);
   const date = chosenDate ?? today;
-  const dateForecast =
+  const todayEstimate = forecast?.estimatedRemaining ?? null;
+  const estimate =
     date === today
-      ? forecast
-      : computePriorForecast({ delivery, readings, date, now: device.clock.now() });
-  const estimate = (dateForecast ?? forecast)?.estimatedRemaining;
-  const initialLevel = forecast ? roundForDisplay(estimate) : delivery.packageQty;
+      ? todayEstimate
+      : estimateReading({ delivery, readings, date, now: device.clock.now() });
+  const initialLevel = forecast ? roundForDisplay(estimate ?? todayEstimate) : delivery.packageQty;
 
   const form = useSchemaForm(
     () => z.object({ remaining: createLevelSchema(device.locale), date: z.string() }),
@@ -59,7 +59,7 @@ export default function LevelSheet({ summary }) {
   );
 
   function toReading({ remaining }) {
-    const confirmedEstimate = Boolean(dateForecast) && remaining === initialLevel;
+    const confirmedEstimate = estimate !== null && remaining === initialLevel;
     // The unrounded estimate is saved, or slow use would never show in the readings.
     return { date, confirmedEstimate, remaining: confirmedEstimate ? estimate : remaining };
   }
@@ -121,7 +121,7 @@ export default function LevelSheet({ summary }) {
         delivery={delivery}
         initialLevel={initialLevel}
         hint={
-          dateForecast
+          estimate !== null
             ? `The estimate is ${formatQuantity(initialLevel, delivery.unitLabel)}. If it looks off, drag the dial or tap the number.`
             : 'Drag the dial or tap the number.'
         }
