@@ -1,4 +1,5 @@
 import { LIMITS } from '../constants/limits';
+import { UserInputError } from '../utils/errors';
 import { groupByKey, pickFields } from './collections';
 import { hasRestocked } from './restock';
 import { getReadOnlyDeliveryIds, isPaidTier } from './tier';
@@ -41,6 +42,26 @@ function matchRows({ fileRows, accountRows, instantField, detailField }) {
 function listNewRows(options) {
   const matches = matchRows(options);
   return options.fileRows.filter((row) => !matches.has(row));
+}
+
+/** Tells whether `readings` of `delivery` continue after `otherVersion` changed the unit. */
+function hasOutdatedUnit(delivery, readings, otherVersion) {
+  const { unitChangedAt } = otherVersion;
+  if (!unitChangedAt || unitChangedAt <= (delivery.unitChangedAt ?? '')) return false;
+  return readings.some((row) => row.deliveryId === delivery.id && row.takenAt >= unitChangedAt);
+}
+
+function assertCompatibleUnits({ exportFile, deliveryMatches, readingsByDeliveryId }) {
+  for (const [fileRow, accountRow] of deliveryMatches) {
+    if (
+      hasOutdatedUnit(fileRow, exportFile.readings, accountRow) ||
+      hasOutdatedUnit(accountRow, readingsByDeliveryId[accountRow.id] ?? [], fileRow)
+    ) {
+      throw new UserInputError(
+        `${accountRow.name} is in ${accountRow.unitLabel} here and in ${fileRow.unitLabel} in this backup, over the same days. To use the backup’s version, delete yours first.`,
+      );
+    }
+  }
 }
 
 /** Readings of a later cycle need that cycle's `restockAt`, or the fit would run across a restock. */
@@ -156,6 +177,7 @@ export function planImport({
     instantField: 'createdAt',
     detailField: 'name',
   });
+  assertCompatibleUnits({ exportFile, deliveryMatches, readingsByDeliveryId });
   const newRows = selectNewRows({ exportFile, deliveryMatches, ...account, createId });
   const updatedDeliveries = listUpdatedDeliveries(deliveryMatches);
   const exceededLimit = findExceededLimit({

@@ -185,3 +185,33 @@ describe('limits', () => {
     expect(planImport({ ...paidAccount, exportFile }).exceededLimit).toBe(expected);
   });
 });
+
+describe('a delivery whose unit changed on one side', () => {
+  const changedAt = toInstant('2027-03-03T08:00');
+  const accountInGrams = createAccount([
+    {
+      unitLabel: 'g',
+      unitChangedAt: changedAt,
+      restockAt: changedAt,
+      levels: { '03-01': 30, '03-03': 280 },
+    },
+  ]);
+  const accountInPods = createAccount([{ levels: { '03-01': 30, '03-06': 25 } }]);
+
+  it('takes the unit of a file that continues its history', () => {
+    const { deliveries } = importAccount(accountInGrams, createAccount([{}]));
+    expect(deliveries).toMatchObject([{ unitLabel: 'g', unitChangedAt: changedAt }]);
+  });
+
+  it.each([
+    ['the file', accountInPods, accountInGrams, 'Coffee is in g here and in pods in this backup'],
+    [
+      'the account',
+      accountInGrams,
+      accountInPods,
+      'Coffee is in pods here and in g in this backup',
+    ],
+  ])('is refused when %s has later readings in the old unit', (_side, source, target, expected) => {
+    expect(() => planTransfer(source, target)).toThrow(expected);
+  });
+});
