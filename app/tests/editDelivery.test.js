@@ -243,11 +243,23 @@ describe('a switch of mode', () => {
     expect(api.listRows('deliveries')).toMatchObject([{ assumedDailyUse: 0.7 }]);
   });
 
-  it('keeps the saved count of the interval', async () => {
+  it('converts the saved interval to the new unit', async () => {
     await openEditor({ intervalDays: 28 });
 
     await selectOption('Days');
 
-    expect(screen.getByLabelText('A box every')).toHaveDisplayValue('4');
+    expect(screen.getByLabelText('A box every')).toHaveDisplayValue('28');
+  });
+
+  it.each([
+    [{ 'Amount in a box': '60' }, '60'],
+    [{ 'Daily use (optional)': '2' }, '15'],
+  ])('derives the days per box after the edit %j', async (textByLabel, expectedText) => {
+    await openEditor({ assumedDailyUse: 1 });
+    await fillFields(textByLabel);
+
+    await selectOption('Days per box');
+
+    expect(screen.getByLabelText('One box lasts me (optional)')).toHaveDisplayValue(expectedText);
   });
 });

@@ -112,6 +112,12 @@ export function toIntervalFields({ count, unit, nextProcessDate }) {
   return { intervalDays, intervalMonths: null, anchorDay: null };
 }
 
+/** Returns the whole number of `unit` that is nearest to `intervalDays`, 1 at least. */
+export function convertInterval(intervalDays, unit) {
+  const daysPerUnit = { days: 1, weeks: daysInWeek, months: DAYS_PER_MONTH }[unit];
+  return Math.max(1, Math.round(intervalDays / daysPerUnit));
+}
+
 /** Returns the interval in the largest unit that expresses it exactly. */
 export function getInterval({ intervalDays, intervalMonths }) {
   if (intervalMonths != null) return { count: intervalMonths, unit: 'months' };

@@ -11,11 +11,19 @@ import {
 } from './numberFields';
 import { createScheduleShape } from './scheduleFields';
 
+export const DEFAULT_INTERVAL_DAYS = 30;
+
 const MAX_INTERVAL_COUNTS = {
   days: LIMITS.maxIntervalDays,
   weeks: Math.floor(LIMITS.maxIntervalDays / 7),
   months: LIMITS.maxIntervalMonths,
 };
+
+/** Returns the text of a daily use or of days per box; empty when `value` is not a usable number. */
+export function toUsageText(value, { decimalSeparator }) {
+  if (!value || !Number.isFinite(value)) return '';
+  return toInputText(roundForDisplay(value, STORED_VALUE_DIGITS), decimalSeparator);
+}
 
 export function createNewDeliveryValues({ locale }) {
   return {
@@ -28,7 +36,7 @@ export function createNewDeliveryValues({ locale }) {
     usage: '',
     usageInNewUnit: '',
     daysPerBox: '',
-    intervalCount: '30',
+    intervalCount: String(DEFAULT_INTERVAL_DAYS),
     intervalUnit: 'days',
     nextProcessDate: null,
     nextArrivalDate: null,
@@ -40,7 +48,6 @@ export function createNewDeliveryValues({ locale }) {
 
 export function toDeliveryValues({ delivery, locale }) {
   const toText = (value) => toInputText(value, locale.decimalSeparator);
-  const toRoundedText = (value) => toText(roundForDisplay(value, STORED_VALUE_DIGITS));
   const { assumedDailyUse, packageQty } = delivery;
   const interval = getInterval(delivery);
 
@@ -51,9 +58,9 @@ export function toDeliveryValues({ delivery, locale }) {
     unitLabel: delivery.unitLabel,
     remaining: '',
     usageMode: 'dailyUse',
-    usage: assumedDailyUse ? toRoundedText(assumedDailyUse) : '',
+    usage: toUsageText(assumedDailyUse, locale),
     usageInNewUnit: '',
-    daysPerBox: assumedDailyUse ? toRoundedText(packageQty / assumedDailyUse) : '',
+    daysPerBox: toUsageText(assumedDailyUse && packageQty / assumedDailyUse, locale),
     intervalCount: String(interval.count),
     intervalUnit: interval.unit,
     nextProcessDate: delivery.nextProcessDate,
@@ -69,7 +76,7 @@ export function isNewUnit(delivery, unitLabel) {
   return Boolean(delivery) && isUnitChanged(delivery, unitLabel);
 }
 
-/** Each way to give the use has its own field, so that switching between them loses no text. */
+/** Each way to give the use has its own field, so that switching back restores the typed text. */
 export function getUsageFieldName({ usageMode, hasNewUnit }) {
   if (usageMode === 'daysPerBox') return 'daysPerBox';
   return hasNewUnit ? 'usageInNewUnit' : 'usage';

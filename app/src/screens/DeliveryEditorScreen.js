@@ -87,7 +87,7 @@ export default function DeliveryEditorScreen({ navigation, route }) {
         nextFieldName={isNew || hasNewUnit ? 'remaining' : getUsageFieldName({ usageMode })}
       />
       <SupplySection form={form} isNew={isNew} hasNewUnit={hasNewUnit} />
-      <ScheduleSection form={form} isNew={isNew} />
+      <ScheduleSection form={form} intervalDays={delivery?.intervalDays} />
       <RetailerSection form={form} />
       {delivery && <DeleteDeliveryButton delivery={delivery} onDeleted={disableConfirmation} />}
     </ScrollScreen>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { convertInterval } from '../../domain/schedule';
+import { DEFAULT_INTERVAL_DAYS } from '../../forms/deliveryForm';
 import { inflectUnit } from '../../utils/formatter';
 import Card from '../Card';
 import ChoiceField from '../form/ChoiceField';
@@ -12,10 +14,10 @@ const INTERVAL_UNIT_OPTIONS = [
   { value: 'weeks', label: 'Weeks' },
   { value: 'months', label: 'Months' },
 ];
-const MONTHLY_COUNTS = { days: '30', weeks: '4', months: '1' };
 
-export default function ScheduleSection({ form, isNew }) {
-  const [isCountChosen, setIsCountChosen] = useState(!isNew);
+/** Until the user types a count, a change of unit converts `intervalDays`. */
+export default function ScheduleSection({ form, intervalDays = DEFAULT_INTERVAL_DAYS }) {
+  const [isCountChosen, setIsCountChosen] = useState(false);
   const [count, unit] = useWatch({
     control: form.control,
     name: ['intervalCount', 'intervalUnit'],
@@ -24,7 +26,8 @@ export default function ScheduleSection({ form, isNew }) {
   function handleUnitChange(newUnit) {
     form.clearErrors('intervalCount');
     if (isCountChosen) return;
-    form.setValue('intervalCount', MONTHLY_COUNTS[newUnit], { shouldDirty: true });
+    const newCount = convertInterval(intervalDays, newUnit);
+    form.setValue('intervalCount', String(newCount), { shouldDirty: true });
   }
 
   return (

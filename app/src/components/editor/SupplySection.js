@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { getUsageFieldName } from '../../forms/deliveryForm';
+import { getUsageFieldName, toUsageText } from '../../forms/deliveryForm';
 import { useServices } from '../../hooks/useServices';
 import { parseDecimal } from '../../utils/parseDecimal';
 import Banner from '../Banner';
@@ -15,7 +16,9 @@ const USAGE_MODE_OPTIONS = [
 ];
 
 export default function SupplySection({ form, isNew, hasNewUnit }) {
-  const { decimalSeparator } = useServices().device.locale;
+  const { locale } = useServices().device;
+  const { decimalSeparator } = locale;
+  const [typedMode, setTypedMode] = useState('dailyUse');
   const [unitLabel, usageMode, packageText, remainingText] = useWatch({
     control: form.control,
     name: ['unitLabel', 'usageMode', 'packageQty', 'remaining'],
@@ -26,6 +29,16 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
     isLevelRequired && parseDecimal(remainingText, decimalSeparator) > packageQty;
   const usageFieldName = getUsageFieldName({ usageMode, hasNewUnit });
   const isDailyUse = usageMode === 'dailyUse';
+
+  /** The mode in which the user last typed holds the value, and the other one is derived from it. */
+  function handleModeChange(newMode) {
+    if (newMode === typedMode) return;
+    const typedText = form.getValues(getUsageFieldName({ usageMode: typedMode, hasNewUnit }));
+    const newText = toUsageText(packageQty / parseDecimal(typedText, decimalSeparator), locale);
+    form.setValue(getUsageFieldName({ usageMode: newMode, hasNewUnit }), newText, {
+      shouldDirty: true,
+    });
+  }
 
   return (
     <Section title="Your supply">
@@ -52,6 +65,7 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
           name="usageMode"
           label="How to give your use"
           options={USAGE_MODE_OPTIONS}
+          onChange={handleModeChange}
         />
         <TextField
           key={usageFieldName}
@@ -62,6 +76,7 @@ export default function SupplySection({ form, isNew, hasNewUnit }) {
           suffix={isDailyUse ? `${unitLabel} a day`.trim() : 'days'}
           hint="A guess is fine. Your readings will correct it."
           inputMode="decimal"
+          onChangeText={() => setTypedMode(usageMode)}
         />
       </Card>
     </Section>
