@@ -13,12 +13,12 @@ export function getLeadDays({ delivery, user, now }) {
 }
 
 /**
- * On the free tier only the oldest deliveries, up to the limit, are editable. Those in `rejectedIds`,
- * which the server refused to create, rank after all that it holds.
+ * On the free tier only the oldest deliveries, up to the limit, are editable. Those in `pulledIds`,
+ * which the server holds, rank before any that it may refuse.
  */
-export function getReadOnlyDeliveryIds({ deliveries, isPaid, rejectedIds = new Set() }) {
+export function getReadOnlyDeliveryIds({ deliveries, isPaid, pulledIds = new Set() }) {
   if (isPaid) return new Set();
-  const getRank = ({ id }) => (rejectedIds.has(id) ? 1 : 0);
+  const getRank = ({ id }) => (pulledIds.has(id) ? 0 : 1);
   const ranked = [...deliveries].sort(
     (left, right) => getRank(left) - getRank(right) || compareByCreatedAt(left, right),
   );

@@ -132,6 +132,16 @@ describe('deleteAccount', () => {
       expect(await app.device.storage.getAllKeys()).toEqual([]);
     });
 
+    it('keeps unsynced changes, since the 401 may have another cause', async () => {
+      const app = await startWithUnansweredDeletion();
+      app.api.failNextCall('POST /sync', { status: 401, code: 'unauthorized' });
+      app.actions.updateSettings({ bufferDays: 17 });
+
+      await app.sync.syncNow();
+
+      expect([...app.device.storage.values.values()].join()).toContain('"bufferDays":17');
+    });
+
     it('treats a 401 as an expiry once another call has succeeded', async () => {
       const app = await startWithUnansweredDeletion();
       await app.sync.syncNow();

@@ -1,4 +1,5 @@
 import { createEmptySnapshot, createSignedInState, createSignedOutState } from '../store/appStore';
+import { selectPendingChangeCount } from '../store/selectors';
 import { readDocument, SESSION_KEY, writeDocument } from '../store/storageFormat';
 import { createSessionApi } from './api/apiClient';
 import { logFailure, runOptional } from './logFailure';
@@ -22,6 +23,13 @@ export function createSessionService({ device, store, persistence }) {
     };
   }
 
+  /** The deletion may never have reached the server, so unsynced changes are still kept. */
+  function handleUnauthorized(session, { isDeletionUnanswered }) {
+    const state = store.getState();
+    const isSynced = selectPendingChangeCount(state) === 0 && state.rejections.length === 0;
+    return isDeletionUnanswered && isSynced ? endSession(session) : expireSession(session);
+  }
+
   function activateSession(token, snapshot) {
     abortController = new AbortController();
     const { signal } = abortController;
@@ -29,8 +37,7 @@ export function createSessionService({ device, store, persistence }) {
       api: createSessionApi(device, {
         token,
         signal,
-        onUnauthorized: ({ isAccountDeleted }) =>
-          isAccountDeleted ? endSession(session) : expireSession(session),
+        onUnauthorized: (details) => handleUnauthorized(session, details),
       }),
       isActive: () => !signal.aborted,
       updateState(update) {

@@ -36,14 +36,14 @@ export const selectPendingChangeCount = createSelector(
   (outbox) => outbox.filter((operation) => operation.table !== 'quietChecks').length,
 );
 
-const selectOverLimitDeliveryIds = createSelector([selectRejections], (rejections) => {
-  const limitRejections = rejections.filter(({ code }) => code === 'free_limit_reached');
-  return new Set(limitRejections.map(({ deliveryId }) => deliveryId));
-});
+const selectPulledDeliveryIds = createSelector(
+  [(state) => state.pulledRecords.deliveries],
+  (deliveries) => new Set(deliveries.map(({ id }) => id)),
+);
 
 export const selectReadOnlyDeliveryIds = createSelector(
-  [selectDeliveries, selectIsPaid, selectOverLimitDeliveryIds],
-  (deliveries, isPaid, rejectedIds) => getReadOnlyDeliveryIds({ deliveries, isPaid, rejectedIds }),
+  [selectDeliveries, selectIsPaid, selectPulledDeliveryIds],
+  (deliveries, isPaid, pulledIds) => getReadOnlyDeliveryIds({ deliveries, isPaid, pulledIds }),
 );
 
 const createUserFieldSelector = (fieldName) => (state) => selectUser(state)?.[fieldName];

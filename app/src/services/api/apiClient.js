@@ -54,7 +54,7 @@ export function createAuthApi(device) {
 
 /**
  * The routes of one session. Aborting `signal` cancels its calls, except the two that end a
- * session. `onUnauthorized({ isAccountDeleted })` is called when the server refuses `token`.
+ * session. `onUnauthorized` is called when the server refuses `token`.
  */
 export function createSessionApi(device, { token, signal, onUnauthorized }) {
   const sendWithToken = createRequestSender(device, { Authorization: `Bearer ${token}` });
@@ -67,9 +67,7 @@ export function createSessionApi(device, { token, signal, onUnauthorized }) {
       isDeletionUnanswered = false;
       return data;
     } catch (error) {
-      if (error.code === 'unauthorized') {
-        await onUnauthorized({ isAccountDeleted: isDeletionUnanswered });
-      }
+      if (error.code === 'unauthorized') await onUnauthorized({ isDeletionUnanswered });
       throw error;
     }
   }
