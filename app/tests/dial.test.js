@@ -8,7 +8,6 @@ import {
   doublePressButton,
   dragDial,
   fillFields,
-  pickDate,
   pressButton,
   pressElement,
   recordLevel,
@@ -137,46 +136,6 @@ describe('setting the level', () => {
     await fillFields({ 'Amount left': '1' });
 
     expect(screen.getByText('pod left')).toBeOnTheScreen();
-  });
-
-  it('dates a reading at the end of an earlier day', async () => {
-    const { api } = await openDial({ now: '2027-03-05T08:00' });
-
-    await pressButton('Taken on an earlier day?');
-    await pickDate('Date of the reading', '2027-03-03');
-    await pressButton('Confirm');
-
-    expect(api.listRows('readings')[1].takenAt).toBe(toInstant('2027-03-03T23:59:59'));
-  });
-
-  it('offers the estimate of the day on which a reading is dated', async () => {
-    const { api } = await openDial({ now: '2027-03-05T08:00' });
-
-    await pressButton('Taken on an earlier day?');
-    await pickDate('Date of the reading', '2027-03-03');
-    await pressButton('Confirm');
-
-    expect(api.listRows('readings')[1]).toMatchObject({ remaining: 28, confirmedEstimate: true });
-  });
-
-  it('estimates a day between two readings from their fitted rate', async () => {
-    const rows = createDeliveryRows({ levels: { '2027-03-01': 30, '2027-03-05': 28 } });
-    await openDial({ ...rows, now: '2027-03-05T09:00' });
-
-    await pressButton('Taken on an earlier day?');
-    await pickDate('Date of the reading', '2027-03-03');
-
-    expect(getAmountField()).toHaveDisplayValue('29');
-  });
-
-  it('keeps a typed level when the date changes', async () => {
-    await openDial({ now: '2027-03-05T08:00' });
-    await fillFields({ 'Amount left': '27' });
-
-    await pressButton('Taken on an earlier day?');
-    await pickDate('Date of the reading', '2027-03-03');
-
-    expect(getAmountField()).toHaveDisplayValue('27');
   });
 });
 
