@@ -31,12 +31,13 @@ describe('on the free tier', () => {
 });
 
 describe('Cadence Fit', () => {
-  async function openFittedDelivery() {
+  async function openFittedDelivery(deliveryFields) {
     const app = await renderPaidApp(
       createDeliveryRows({
         levels: { '2027-02-17': 30, '2027-02-21': 28, '2027-02-25': 26, '2027-03-01': 24 },
         intervalMonths: 1,
         anchorDay: 8,
+        ...deliveryFields,
       }),
     );
     await openDelivery();
@@ -57,6 +58,12 @@ describe('Cadence Fit', () => {
     expect(
       screen.getByText(/^A box every 60 days, instead of every month, would cost \$12\.32 less/),
     ).toBeOnTheScreen();
+  });
+
+  it('names no change in cost for a free box', async () => {
+    await openFittedDelivery({ pricePerBox: 0 });
+
+    expect(screen.getByText(/would cost the same\./)).toBeOnTheScreen();
   });
 
   it('adopts the interval with one tap', async () => {

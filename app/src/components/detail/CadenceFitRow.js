@@ -12,10 +12,16 @@ import Button from '../Button';
 import Column from '../layout/Column';
 import ListRow from '../ListRow';
 
+function describeCostChange(monthlyCostChange, currency, { formatMoney }) {
+  if (monthlyCostChange === 0) return 'the same';
+  const amount = formatMoney(Math.abs(monthlyCostChange), currency);
+  return `${amount} ${monthlyCostChange > 0 ? 'more' : 'less'} a month`;
+}
+
 export default function CadenceFitRow({ summary: { delivery, forecast } }) {
   const { actions } = useServices();
   const { runWithUndo } = useActionFeedback();
-  const { formatMoney } = useFormatter();
+  const formatter = useFormatter();
   const { missingReadingCount, intervalDays, canAdopt, monthlyCostChange } = computeCadenceFit({
     delivery,
     forecast,
@@ -27,11 +33,7 @@ export default function CadenceFitRow({ summary: { delivery, forecast } }) {
   }
 
   const fittedInterval = describeInterval({ intervalDays });
-  const costChange = formatMoney(Math.abs(monthlyCostChange), delivery.currency);
-  const costText =
-    monthlyCostChange === 0
-      ? 'the same'
-      : `${costChange} ${monthlyCostChange > 0 ? 'more' : 'less'} a month`;
+  const costText = describeCostChange(monthlyCostChange, delivery.currency, formatter);
 
   function adoptInterval() {
     return runWithUndo(`Now ${fittedInterval}.`, () =>
